@@ -69,6 +69,7 @@ export const TRAIT_ACTIVITIES: Partial<Record<ReasonKey, ActivityPool>> = {
 };
 
 export const VARIANT_ACTIVITIES: Partial<Record<VariantKind, ActivityPool>> = {
+  oneDay: { evening: ['slowFinish'] },
   rainyDay: {
     morning: ['rainyBreakfast'],
     afternoon: ['rainyReading', 'rainyLetters'],

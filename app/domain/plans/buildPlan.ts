@@ -91,15 +91,19 @@ function addDish(plan: PlanDraft, dish: Dish): void {
       (first, second) => first.outline.visits.length - second.outline.visits.length || first.day - second.day,
     );
   for (const dayDraft of candidateDays) {
-    const timeOfDay = dayDraft.outline.dishTimes.find(
+    const freeTimes = dayDraft.outline.dishTimes.filter(
       (time) => isServedAt(dish, time) && isTimeFree(dayDraft, time),
     );
+    // Of two dishes of one category, one is lunch and the other dinner, so each has its own sentence.
+    const timeOfDay =
+      freeTimes.find((time) => !plan.usedSentenceIds.includes(getDishSentenceIds(dish, time)[0])) ??
+      freeTimes[0];
     const sentenceId = timeOfDay && pickUnused(getDishSentenceIds(dish, timeOfDay), plan.usedSentenceIds);
     if (timeOfDay && sentenceId) {
       addStep(plan, dayDraft, {
         day: dayDraft.day,
         timeOfDay,
-        heading: { kind: 'dish', ...dish },
+        heading: { kind: 'dish', name: dish.name, category: dish.category },
         sentenceId,
       });
       dayDraft.dishCount += 1;

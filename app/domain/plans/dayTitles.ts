@@ -1,7 +1,7 @@
 import type { PointCategory } from '../../types/catalog';
 import type { Visit } from './outline';
 import { pickUnused } from './pickUnused';
-import { DURATION_LOADS } from './scheduler';
+import { sumLoads } from './scheduler';
 
 interface DayTheme {
   categories: PointCategory[];
@@ -41,22 +41,16 @@ const BUILT_THEMES: DayTheme[] = [
 const THEMES = [...OUTDOOR_THEMES, ...BUILT_THEMES];
 const OUTDOOR_CATEGORIES = OUTDOOR_THEMES.flatMap((theme) => theme.categories);
 const UNPLANNED_TITLE_IDS = ['ownPace', 'roomToBreathe'];
-const GENERAL_TITLE_IDS = ['moreToDiscover', 'furtherExploring', 'anotherSide', 'oneMoreOuting'];
-
-function sumLoads(visits: Visit[], categories?: PointCategory[]): number {
-  return visits.reduce(
-    (sum, { point }) =>
-      !categories || categories.includes(point.category) ? sum + DURATION_LOADS[point.duration] : sum,
-    0,
-  );
-}
+const FALLBACK_TITLE_ID = 'moreToDiscover';
 
 function getMixedTitleIds(visits: Visit[]): string[] {
-  const outdoorLoad = sumLoads(visits, OUTDOOR_CATEGORIES);
-  if (outdoorLoad === 0) {
+  const outdoorCount = visits.filter(
+    ({ point }) => OUTDOOR_CATEGORIES.includes(point.category) && !point.tags.includes('indoor'),
+  ).length;
+  if (outdoorCount === 0) {
     return ['seeingTheSights', 'placesWithStories'];
   }
-  return outdoorLoad === sumLoads(visits)
+  return outdoorCount === visits.length
     ? ['freshAir', 'outAndAbout']
     : ['sightsAndScenery', 'bitOfEverything'];
 }
@@ -64,7 +58,11 @@ function getMixedTitleIds(visits: Visit[]): string[] {
 /** Returns an unused title id: that of the theme with more than half of the day's load, else a broader one. */
 export function pickDayTitleId(visits: Visit[], usedTitleIds: string[]): string {
   const totalLoad = sumLoads(visits);
-  const theme = THEMES.find(({ categories }) => sumLoads(visits, categories) * 2 > totalLoad);
-  const titleIds = visits.length === 0 ? UNPLANNED_TITLE_IDS : (theme?.titleIds ?? getMixedTitleIds(visits));
-  return pickUnused([...titleIds, ...GENERAL_TITLE_IDS], usedTitleIds) ?? 'moreToDiscover';
+  const theme = THEMES.find(
+    ({ categories }) =>
+      sumLoads(visits.filter(({ point }) => categories.includes(point.category))) * 2 > totalLoad,
+  );
+  const titleIds =
+    visits.length === 0 ? UNPLANNED_TITLE_IDS : [...(theme?.titleIds ?? []), ...getMixedTitleIds(visits)];
+  return pickUnused(titleIds, usedTitleIds) ?? FALLBACK_TITLE_ID;
 }

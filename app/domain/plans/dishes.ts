@@ -4,6 +4,8 @@ import type { TimeOfDay } from '../../types/plan';
 export interface Dish {
   name: string;
   category: DishCategory;
+  /** The category, or `pasta` where that is the usual word for `noodles`. */
+  sentencePrefix: DishCategory | 'pasta';
 }
 
 const MEAL_CATEGORIES: DishCategory[] = [
@@ -16,13 +18,23 @@ const MEAL_CATEGORIES: DishCategory[] = [
   'vegetable',
   'meal',
 ];
+const PASTA_COUNTRY_PREFIXES = ['it', 'mt', 'gr', 'hr', 'si', 'fr', 'es', 'ch', 'tr', 'ar', 'br', 'uy'];
 const MEAL_TIMES: TimeOfDay[] = ['midday', 'evening'];
 
-/** Used when two dishes of one category have taken its sentence. */
+/** Extra sentences for the categories that a destination most often has twice. */
+const REPEAT_SENTENCE_IDS: Partial<Record<DishCategory, string[]>> = {
+  meat: ['meatAnother'],
+  seafood: ['seafoodAnother'],
+};
+/** Used when other dishes have taken all sentences of a category. */
 const FALLBACK_SENTENCE_IDS = ['dishAskLocally', 'dishOneMore'];
 
-export function getDishes({ dishes, dishCategories }: Scenario): Dish[] {
-  return dishes.map((name, index) => ({ name, category: dishCategories[index] ?? 'meal' }));
+export function getDishes({ id, dishes, dishCategories }: Scenario): Dish[] {
+  const isPastaCountry = PASTA_COUNTRY_PREFIXES.includes(id.slice(0, 2));
+  return dishes.map((name, index) => {
+    const category = dishCategories[index] ?? 'meal';
+    return { name, category, sentencePrefix: category === 'noodles' && isPastaCountry ? 'pasta' : category };
+  });
 }
 
 /** Meal-like dishes are served at lunch and dinner only, and all others between meals only. */
@@ -31,9 +43,16 @@ export function isServedAt(dish: Dish, timeOfDay: TimeOfDay): boolean {
 }
 
 /** Returns the sentence ids for `dish` at `timeOfDay`, in descending preference. */
-export function getDishSentenceIds({ category }: Dish, timeOfDay: TimeOfDay): string[] {
+export function getDishSentenceIds(
+  { category, sentencePrefix }: Dish,
+  timeOfDay: TimeOfDay,
+): [string, ...string[]] {
   if (!MEAL_CATEGORIES.includes(category)) {
-    return [`${category}Break`, `${category}Taste`, ...FALLBACK_SENTENCE_IDS];
+    return [`${sentencePrefix}Break`, `${sentencePrefix}Taste`, ...FALLBACK_SENTENCE_IDS];
   }
-  return [`${category}${timeOfDay === 'midday' ? 'Lunch' : 'Dinner'}`, ...FALLBACK_SENTENCE_IDS];
+  return [
+    `${sentencePrefix}${timeOfDay === 'midday' ? 'Lunch' : 'Dinner'}`,
+    ...(REPEAT_SENTENCE_IDS[category] ?? []),
+    ...FALLBACK_SENTENCE_IDS,
+  ];
 }

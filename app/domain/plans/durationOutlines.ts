@@ -73,7 +73,10 @@ function getLightPoints(points: PointOfInterest[]): PointOfInterest[] {
 export function outlineOneDay(points: PointOfInterest[]): PlanOutline {
   const visits = createScheduler(points).scheduleDay(points, { ...FULL_DAY_LIMITS, maxIndexDistance: 4 });
   const day = outlineSightseeingDay(visits);
-  return { days: [hasFullDayVisit(visits) ? { ...day, fixedActivities: { dawn: 'earlyStart' } } : day] };
+  const overrides: Partial<DayOutline> = hasFullDayVisit(visits)
+    ? { fixedActivities: { dawn: 'earlyStart' }, fillerTimes: ['evening'] }
+    : { maxDishCount: 2 };
+  return { days: [{ ...day, ...overrides }] };
 }
 
 export function outlineWeekend(points: PointOfInterest[]): PlanOutline {

@@ -35,17 +35,29 @@ export interface Scheduler {
   scheduleAt(candidates: PointOfInterest[], timeOfDay: TimeOfDay): Visit[];
 }
 
-function findVisitTime(point: PointOfInterest, visits: Visit[], limits: DayLimits): TimeOfDay | undefined {
-  const load = visits.reduce(
-    (sum, visit) => sum + DURATION_LOADS[visit.point.duration],
-    DURATION_LOADS[point.duration],
+export function sumLoads(visits: Visit[]): number {
+  return visits.reduce((sum, { point }) => sum + DURATION_LOADS[point.duration], 0);
+}
+
+/** A half-day visit runs into midday, so the two cannot share a day. */
+function overlapsAtMidday(visits: Visit[]): boolean {
+  return (
+    visits.some((visit) => visit.timeOfDay === 'midday') &&
+    visits.some((visit) => visit.point.duration === 'halfDay')
   );
+}
+
+function findVisitTime(point: PointOfInterest, visits: Visit[], limits: DayLimits): TimeOfDay | undefined {
+  const load = sumLoads(visits) + DURATION_LOADS[point.duration];
   const sharesFullDay = visits.length > 0 && (point.duration === 'fullDay' || hasFullDayVisit(visits));
   if (visits.length >= limits.maxVisitCount || load > limits.maxLoad || sharesFullDay) {
     return undefined;
   }
   return getVisitTimes(point).find(
-    (time) => limits.times.includes(time) && !visits.some((visit) => visit.timeOfDay === time),
+    (timeOfDay) =>
+      limits.times.includes(timeOfDay) &&
+      !visits.some((visit) => visit.timeOfDay === timeOfDay) &&
+      !overlapsAtMidday([...visits, { point, timeOfDay }]),
   );
 }
 

@@ -48,7 +48,8 @@ export function getVisitTimes(point: PointOfInterest): TimeOfDay[] {
   }
   const daytimes: TimeOfDay[] =
     category === 'vineyard' || category === 'baths' ? ['afternoon', 'morning'] : ['morning', 'afternoon'];
-  if (duration === 'halfDay') {
+  // A mosque is closed to visitors during the midday prayer.
+  if (duration === 'halfDay' || category === 'mosque') {
     return daytimes;
   }
   return isOpenAtTwilight(point) ? [...daytimes, 'dusk', 'midday', 'dawn'] : [...daytimes, 'midday'];
