@@ -8,7 +8,7 @@ export const QUIZ_QUESTIONS: QuizQuestion[] = [
       {
         id: 'viewWater',
         weights: { lakeSilence: 7, villageSlowTrip: 1, mountainReset: 1 },
-        reasonKeys: ['stillWater', 'waterfalls', 'hotSprings'],
+        reasonKeys: ['stillWater', 'waterfalls'],
       },
       {
         id: 'viewRooftops',
