@@ -1,0 +1,7 @@
+const isHighSurrogate = (codeUnit: number) => codeUnit >= 0xd800 && codeUnit <= 0xdbff;
+
+/** Returns the longest prefix of at most `maxLength` UTF-16 code units that splits no surrogate pair. */
+export function sliceAtCodePoint(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text.slice(0, isHighSurrogate(text.charCodeAt(maxLength - 1)) ? maxLength - 1 : maxLength);
+}
