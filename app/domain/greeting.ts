@@ -1,0 +1,5 @@
+/** `hour` is the local hour, 0 to 23. */
+export function getGreetingPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 5 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
