@@ -91,5 +91,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', 'dev/*.js', 'plugins/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // These files defer a module's evaluation to its first use, which a static import cannot do.
+  {
+    files: ['test/**', 'app/catalog/**', 'app/i18n/**', 'app/navigation/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

@@ -1,0 +1,70 @@
+import { BlurTargetView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BACKGROUNDS, type SceneId } from '../../../constants/artwork';
+import { applyOpacity, OVERLAY_COLORS } from '../../../constants/colors';
+import { RADII } from '../../../constants/layout';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { useUserData } from '../../../contexts/UserDataContext';
+import { Artwork } from '../Artwork';
+import { BlurTargetContext } from '../GlassBlur';
+import { AmbientParticles } from './AmbientParticles';
+
+interface ScenicBackgroundProps extends PropsWithChildren {
+  sceneId: SceneId;
+  /** The y coordinate where content starts to cover the picture. The scene's subject is placed above it. */
+  contentTop: number;
+  /** A destination's card picture, shown above `contentTop` instead of the scene. */
+  artwork?: number;
+}
+
+const SCENE_ASPECT_RATIO = 2340 / 1080;
+/** Every scene's subject ends at about this fraction of its height. */
+const SUBJECT_BOTTOM_FRACTION = 0.475;
+const WASH_OPACITY = 0.64;
+const WASH_SOLID_HEIGHT = 58;
+const WASH_FADE_HEIGHT = 48;
+
+export function ScenicBackground({ sceneId, contentTop, artwork, children }: ScenicBackgroundProps) {
+  const { colors, isDark, isMotionReduced } = useTheme();
+  const hasParticles = useUserData((data) => data.settings.particles) && !isMotionReduced;
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const blurTarget = useRef<View>(null);
+
+  const scene = BACKGROUNDS[sceneId];
+  const sceneHeight = Math.max(width * SCENE_ASPECT_RATIO, height);
+  const sceneTop = Math.min(0, contentTop - sceneHeight * SUBJECT_BOTTOM_FRACTION);
+  const washColor = isDark ? OVERLAY_COLORS.nightSky : scene.skyColor;
+  const washHeight = insets.top + WASH_SOLID_HEIGHT + WASH_FADE_HEIGHT;
+  const getWashColor = (fraction: number) => applyOpacity(washColor, WASH_OPACITY * fraction);
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.ground }]}>
+      <BlurTargetView ref={blurTarget} style={StyleSheet.absoluteFill}>
+        {artwork === undefined ? (
+          <Artwork
+            source={isDark ? scene.night : scene.day}
+            style={{ marginTop: sceneTop, height: Math.max(sceneHeight, height - sceneTop) }}
+          />
+        ) : (
+          <Artwork source={artwork} style={{ height: contentTop + RADII.sheet }} />
+        )}
+        <LinearGradient
+          colors={[getWashColor(1), getWashColor(1), getWashColor(0.35), getWashColor(0)]}
+          locations={[0, 1 - WASH_FADE_HEIGHT / washHeight, 1 - WASH_FADE_HEIGHT / 2 / washHeight, 1]}
+          style={[styles.wash, { height: washHeight }]}
+        />
+      </BlurTargetView>
+      {hasParticles && <AmbientParticles sceneId={sceneId} />}
+      <BlurTargetContext value={blurTarget}>{children}</BlurTargetContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  wash: { position: 'absolute', top: 0, left: 0, right: 0 },
+});
