@@ -1,0 +1,3 @@
+export function TripCompanionSection(_: { tripId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextTripCard() {
+  return null;
+}

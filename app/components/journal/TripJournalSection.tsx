@@ -1,0 +1,3 @@
+export function TripJournalSection(_: { tripId: string }) {
+  return null;
+}

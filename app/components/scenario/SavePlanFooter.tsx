@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useSaveScenario } from '../../hooks/useSaveScenario';
+import type { Scenario } from '../../types/catalog';
+import type { Plan } from '../../types/plan';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Column } from '../common/Stack';
+
+interface SavePlanFooterProps {
+  scenario: Scenario;
+  plan: Plan;
+}
+
+export function SavePlanFooter({ scenario, plan }: SavePlanFooterProps) {
+  const { t } = useTranslation();
+  const { isSaved, saveOrOpenTrip } = useSaveScenario(scenario, plan.variantKind);
+  const dayCountText = t('catalog.dayCount', { count: plan.dayTitleIds.length });
+  const stepCountText = t('catalog.stepCount', { count: plan.steps.length });
+  return (
+    <>
+      <Column style={{ flex: 2 }}>
+        <AppText preset="strong">{t(`catalog.variants.${plan.variantKind}`)}</AppText>
+        <AppText preset="caption" color="muted">{`${dayCountText} · ${stepCountText}`}</AppText>
+      </Column>
+      <Button
+        variant={isSaved ? 'success' : 'primary'}
+        icon={isSaved ? 'checkmark-circle' : 'bookmark'}
+        label={isSaved ? t('scenario.openTrip') : t('scenario.saveToBoard')}
+        onPress={saveOrOpenTrip}
+        style={{ flex: 3 }}
+      />
+    </>
+  );
+}

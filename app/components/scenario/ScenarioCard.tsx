@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getScenarioArtwork } from '../../constants/artwork';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { useCatalogText } from '../../hooks/useCatalogText';
+import { useScenarioMatch } from '../../hooks/useScenarioMatch';
+import type { Scenario } from '../../types/catalog';
+import type { VariantKind } from '../../types/plan';
+import { AppText } from '../common/AppText';
+import { Artwork, ScrimContent } from '../common/Artwork';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { PressableScale } from '../common/PressableScale';
+import { Row } from '../common/Stack';
+import { FavoriteButton } from './FavoriteButton';
+import { SaveScenarioButton } from './SaveScenarioButton';
+
+interface ScenarioCardProps {
+  scenario: Scenario;
+  /** The variant that the card opens and saves. Defaults to the scenario's ideal length. */
+  variantKind?: VariantKind;
+}
+
+export function ScenarioCard({ scenario, variantKind }: ScenarioCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatPercent } = useLanguage();
+  const { getScenarioText, getLocationNames } = useCatalogText();
+  const { score, reason } = useScenarioMatch(scenario);
+  const { title, summary } = getScenarioText(scenario);
+  const { countryName, regionName } = getLocationNames(scenario);
+
+  return (
+    <Card style={styles.card}>
+      <PressableScale
+        onPress={() => navigation.navigate('ScenarioDetail', { scenarioId: scenario.id, variantKind })}
+        style={styles.picture}
+      >
+        <Artwork source={getScenarioArtwork(scenario.id)} />
+        <Row isWrapping gap={SPACING.xs} style={styles.badges}>
+          {score !== null && (
+            <Badge
+              tone="onImage"
+              icon="sparkles"
+              label={t('scenario.match', { percent: formatPercent(score) })}
+            />
+          )}
+        </Row>
+        <ScrimContent>
+          <AppText preset="heading" color="onImage">
+            {title}
+          </AppText>
+          <Row gap={SPACING.xxs}>
+            <Icon name="location" size={13} color="onImage" />
+            <AppText preset="badge" color="onImage" style={styles.flexible}>
+              {`${countryName} · ${regionName}`}
+            </AppText>
+          </Row>
+        </ScrimContent>
+      </PressableScale>
+      <View style={styles.favorite}>
+        <FavoriteButton scenarioId={scenario.id} title={title} variant="onImage" />
+      </View>
+      <Row gap={SPACING.stack} style={styles.footer}>
+        <AppText color="muted" style={[styles.flexible, styles.reason]}>
+          {reason || summary}
+        </AppText>
+        <SaveScenarioButton scenario={scenario} title={title} variantKind={variantKind} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, borderWidth: 0 },
+  picture: {
+    minHeight: 212,
+    justifyContent: 'space-between',
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    overflow: 'hidden',
+  },
+  badges: { padding: SPACING.stack, paddingRight: TOUCH_TARGET_SIZE + SPACING.gutter },
+  favorite: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  footer: { padding: SPACING.stack, paddingLeft: SPACING.gutter },
+  flexible: { flex: 1 },
+  reason: { fontSize: 13, lineHeight: 18 },
+});

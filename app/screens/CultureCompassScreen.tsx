@@ -1,0 +1,3 @@
+export function CultureCompassScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EntryEditorScreen() {
+  return null;
+}

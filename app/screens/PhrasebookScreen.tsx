@@ -1,0 +1,3 @@
+export function PhrasebookScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResponsibleTravelScreen() {
+  return null;
+}

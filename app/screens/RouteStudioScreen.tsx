@@ -1,0 +1,3 @@
+export function RouteStudioScreen() {
+  return null;
+}

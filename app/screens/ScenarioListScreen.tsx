@@ -1,0 +1,3 @@
+export function ScenarioListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeasonalStudioScreen() {
+  return null;
+}

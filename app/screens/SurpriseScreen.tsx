@@ -1,0 +1,3 @@
+export function SurpriseScreen() {
+  return null;
+}

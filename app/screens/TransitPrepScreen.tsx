@@ -1,0 +1,3 @@
+export function TransitPrepScreen() {
+  return null;
+}

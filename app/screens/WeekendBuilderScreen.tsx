@@ -1,0 +1,3 @@
+export function WeekendBuilderScreen() {
+  return null;
+}
