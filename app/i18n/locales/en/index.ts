@@ -13,6 +13,7 @@ import journal from './journal.json';
 import phrases from './phrases.json';
 import planning from './planning.json';
 import plans from './plans.json';
+import preparation from './preparation.json';
 import questions from './questions.json';
 import quiz from './quiz.json';
 import reasons from './reasons.json';
@@ -39,6 +40,7 @@ export const messages = {
   phrases,
   planning,
   plans,
+  preparation,
   questions,
   quiz,
   reasons,
