@@ -1,0 +1,209 @@
+import { drawHouseRow, drawTownLandmark } from '../buildings/town';
+import { drawFerry, drawSailboat, drawSmallBoat } from '../elements/boats';
+import { drawBackdrop, drawBoulder, drawRidge } from '../elements/ground';
+import { drawFamily, drawPerson } from '../elements/people';
+import { drawLighthouse, drawParasol } from '../elements/props';
+import { drawBirds, drawSky } from '../elements/sky';
+import { drawTerrain } from '../elements/terrain';
+import { drawPalm, getFoliageTones } from '../elements/trees';
+import { drawGrass, drawLocalShrub, drawLocalTree } from '../elements/vegetation';
+import type { Canvas, Scene } from '../engine/canvas';
+import { computeBell, createRange, formatPoints, sampleCurve } from '../engine/math';
+
+const HORIZON_Y = 470;
+
+/** Draws the sky, a distant headland and the open sea below y = 470. */
+export function drawOpenSea(canvas: Canvas, sunY?: number): void {
+  drawSky(canvas, HORIZON_Y + 20, sunY ? { sunY, sunX: 700, sunRadius: 84 } : {});
+  const rock = { lit: canvas.getDepthColor(0.15), shaded: canvas.getDepthColor(0.4) };
+  const peaks = [
+    { x: canvas.getRandom(40, 240), height: 110, radius: 320 },
+    { x: 1060, height: 50, radius: 180 },
+  ];
+  drawTerrain(canvas, { baseY: HORIZON_Y + 6, peaks, rock, haze: 0.4, fogHeight: 40, roughness: 14 });
+  canvas.startWater(HORIZON_Y, 'sea');
+}
+
+function drawSurf(canvas: Canvas, x: number, y: number, radius: number): void {
+  canvas.drawGlow(x, y, radius * 1.9, radius * 0.55, canvas.tintColor('#7fe8d6'), 0.9);
+  for (const ratio of [1.02, 1.2]) {
+    const points = sampleCurve(70, (fraction) => {
+      const distance = radius * ratio + 10 * canvas.sampleNoise(fraction * 9, x + ratio);
+      return [
+        x + Math.cos(fraction * 4 - 0.4) * distance,
+        y + Math.sin(fraction * 4 - 0.4) * distance * 0.22,
+      ];
+    });
+    canvas.drawStroke(
+      formatPoints(points),
+      '#ffffff',
+      ratio > 1.1 ? 2.5 : 7,
+      0.75,
+      ratio > 1.1 ? '40 22 12 18' : '70 10',
+    );
+  }
+}
+
+export const drawCliffs: Scene = (canvas) => {
+  const [x, baseY, height] = [canvas.getRandom(300, 380), 650, canvas.getRandom(190, 220)];
+  const peaks = [
+    { x, height, radius: 230 },
+    { x: 20, offsetZ: -20, height: height + 36, radius: 320 },
+    { x: x + canvas.getRandom(290, 330), offsetZ: -40, height: canvas.getRandom(100, 160), radius: 56 },
+    { x: x + 410, offsetZ: -120, height: 58, radius: 36 },
+  ];
+  drawOpenSea(canvas);
+  for (const peak of peaks) drawSurf(canvas, peak.x, baseY - (peak.offsetZ ?? 0) * 0.22, peak.radius);
+  drawTerrain(canvas, {
+    landform: 'cliff',
+    baseY,
+    tilt: 0.22,
+    peaks,
+    vegetationSlope: canvas.landscape === 'arid' ? undefined : 1.3,
+    fogHeight: 0,
+  });
+  const topY = baseY - height + 10;
+  if (canvas.landscape !== 'nordic')
+    for (const treeX of [40, 120]) drawLocalTree(canvas, treeX, topY - 22, canvas.getRandom(100, 150));
+  if (canvas.pickVariant([true, true, false])) {
+    drawLighthouse(canvas, { x, y: topY, scale: 0.92 });
+  } else {
+    drawPerson(canvas, { x: x + 60, y: topY + 8, height: 110, pose: 'hiking', coatColor: '#d03f74' });
+    drawPerson(canvas, { x: x - 20, y: topY + 4, height: 104, pose: 'hiking', hasHat: true });
+  }
+  drawSailboat(canvas, { x: canvas.getRandom(850, 920), y: 610, scale: 1.1 });
+  drawBirds(canvas, 600, 310);
+};
+
+/** Draws shallows, foam and sand below a shoreline that starts near `y`. */
+export function drawShore(canvas: Canvas, y: number): void {
+  const buildEdge = (offsetY: number, seed: number) =>
+    formatPoints(
+      sampleCurve(120, (fraction) => [
+        fraction * 1080,
+        y +
+          offsetY +
+          fraction ** 2 * 190 +
+          canvas.sampleNoise(fraction * 3, seed * 0.3) * 16 +
+          Math.abs(canvas.sampleNoise(fraction * 10, seed)) * 8,
+      ]),
+    );
+  ['#38c4cc', '#7ce0d4', '#c4f0e0'].forEach((color, index) => {
+    const edge = buildEdge(index * 26 - 72, index);
+    canvas.drawPath(`${edge}V972H0Z`, canvas.tintColor(color), canvas.palette.hasCumulus ? 0.55 : 0.25);
+    canvas.drawStroke(edge, '#ffffff', 2 + index * 2, 0.45 + index * 0.2, index < 2 ? '90 24 30 16' : 'none');
+  });
+  const shoreline = buildEdge(0, 3);
+  canvas.drawPath(`${shoreline}V972H0Z`, canvas.tintColor('#e0c090', 0.08));
+  canvas.drawStroke(shoreline, '#ffffff', 8, 0.95);
+  const sandColor = canvas.tintColor('#fce4b0', canvas.palette.hasCumulus ? 0 : 0.12);
+  canvas.drawPath(
+    `${buildEdge(22, 3.4)}V972H0Z`,
+    canvas.createRamp([sandColor, sandColor, canvas.tintColor('#e0b080', 0.4)], y, 972),
+  );
+}
+
+export function drawBeachVegetation(canvas: Canvas): void {
+  if (canvas.landscape === 'tropical') {
+    drawPalm(canvas, { x: 60, y: 700, height: 380, tones: getFoliageTones(canvas) }, -0.08);
+    drawPalm(canvas, { x: 120, y: 740, height: 580, tones: getFoliageTones(canvas, 0.08) }, 0.24);
+  } else if (canvas.landscape === 'mediterranean') {
+    drawLocalTree(canvas, 70, 720, 430, 0.1);
+  } else {
+    drawBoulder(canvas, 110, 660, 130);
+    drawBoulder(canvas, 200, 680, 60);
+  }
+  drawLocalShrub(canvas, 40, 790, 110, 0.2);
+  drawGrass(canvas, {
+    getY: (x) => 800 + x * 0.2,
+    count: 150,
+    height: 70,
+    color: canvas.getDepthColor(0.7),
+    spreadY: 120,
+  });
+}
+
+export const drawBeach: Scene = (canvas) => {
+  drawOpenSea(canvas, canvas.palette.hasCumulus ? undefined : 390);
+  const peaks = [
+    { x: 0, height: canvas.getRandom(130, 200), radius: 300 },
+    { x: canvas.getRandom(330, 420), height: 80, radius: 70 },
+  ];
+  drawTerrain(canvas, {
+    landform: 'cliff',
+    baseY: 505,
+    tilt: 0.08,
+    peaks,
+    haze: 0.2,
+    vegetationSlope: canvas.landscape === 'arid' ? undefined : 1.9,
+    fogHeight: 0,
+  });
+  drawSailboat(canvas, { x: canvas.getRandom(780, 900), y: 540, scale: 0.9 });
+  drawShore(canvas, 585);
+  const subject = canvas.pickVariant(['parasols', 'couple', 'family']);
+  if (subject === 'parasols') {
+    canvas.drawShape('M400 690l30 -22h130l-14 22Z', '#3185fc');
+    drawParasol(canvas, { x: 320, y: 650, scale: 0.9, angle: -6 }, '#f0a030');
+    drawParasol(canvas, { x: 450, y: 684, scale: 1.35, angle: 8 }, '#e0507c');
+    drawPerson(canvas, { x: 510, y: 682, height: 150, pose: 'sitting', hasHat: true, hasDress: true });
+  } else if (subject === 'couple') {
+    drawPerson(canvas, { x: 440, y: 680, height: 170, pose: 'holdingHands', coatColor: '#fff0dc' });
+    drawPerson(canvas, {
+      x: 520,
+      y: 680,
+      height: 162,
+      pose: 'holdingHands',
+      coatColor: '#e0507c',
+      hasDress: true,
+      hasHat: true,
+    });
+  } else {
+    drawFamily(canvas, 450, 690, 165);
+  }
+  drawBirds(canvas, 620, 290);
+  drawBeachVegetation(canvas);
+};
+
+export const drawHarbor: Scene = (canvas) => {
+  const waterY = 630;
+  const hillX = canvas.getRandom(200, 340);
+  drawSky(canvas, waterY - 30, { sunX: 880, sunY: canvas.palette.hasCumulus ? 250 : 400 });
+  if (canvas.landscape === 'nordic' || canvas.landscape === 'alpine') {
+    drawTerrain(canvas, {
+      baseY: waterY,
+      peaks: [
+        { x: 520, height: 400, radius: 460 },
+        { x: 100, height: 360, radius: 420 },
+      ],
+      haze: 0.25,
+      snowLine: 330,
+      vegetationSlope: 0.9,
+    });
+  } else {
+    drawBackdrop(canvas, waterY + 30);
+  }
+  drawRidge(canvas, {
+    y: waterY + 20,
+    depth: 0.4,
+    amplitude: 8,
+    treeHeight: 36,
+    hill: { x: hillX, radius: 400, height: 215 },
+  });
+  canvas.drawHazy(0.1, () => drawTownLandmark(canvas, { x: hillX + 90, y: waterY - 175, scale: 0.95 }));
+  for (const row of createRange(4)) {
+    const getY = (x: number) => waterY - 16 - (3 - row) * 46 * computeBell(x, hillX, 430);
+    drawHouseRow(canvas, {
+      getY,
+      scale: 0.82 + row * 0.08,
+      endX: hillX + 250 + row * 60,
+      haze: 0.12 - row * 0.04,
+      floorCount: 2,
+    });
+  }
+  canvas.drawShape(`M0 ${waterY - 16}H${hillX + 620}l10 18H0Z`, '#c8ac90', 0.25);
+  drawLighthouse(canvas, { x: hillX + 570, y: waterY - 18, scale: 0.42 });
+  drawBirds(canvas, 720, 330);
+  canvas.startWater(waterY, canvas.pickVariant(['calm', 'sea']));
+  drawSmallBoat(canvas, { x: 260, y: 690, scale: 0.9 });
+  canvas.pickVariant([drawSailboat, drawFerry, drawSailboat])(canvas, { x: 760, y: 710, scale: 1.35 });
+};
