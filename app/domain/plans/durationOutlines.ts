@@ -39,7 +39,7 @@ function outlineArrivalDay(visits: Visit[]): DayOutline {
   return {
     visits,
     fixedActivities: { morning: 'arrival' },
-    dishTimes: ['evening', 'midday', 'afternoon', 'dusk'],
+    dishTimes: ['evening', 'midday', 'afternoon'],
     fillerTimes: ['afternoon', 'evening'],
     titleId: 'arrival',
   };
@@ -59,7 +59,7 @@ function outlineRestDay(visits: Visit[]): DayOutline {
   return {
     visits,
     fixedActivities: { morning: 'restDay' },
-    dishTimes: ['midday', 'afternoon', 'dusk'],
+    dishTimes: ['midday', 'afternoon'],
     fillerTimes: ['afternoon', 'evening'],
     titleId: 'rest',
   };

@@ -36,7 +36,7 @@ export function outlineSightseeingDay(visits: Visit[]): DayOutline {
     ? { visits, dishTimes: ['evening', 'dusk'], fillerTimes: ['evening', 'dusk'] }
     : {
         visits,
-        dishTimes: ['midday', 'evening', 'afternoon', 'dusk'],
+        dishTimes: ['midday', 'evening', 'afternoon'],
         fillerTimes: ['morning', 'afternoon', 'evening'],
       };
 }

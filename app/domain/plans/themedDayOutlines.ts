@@ -4,10 +4,11 @@ import { createScheduler, FULL_DAY_LIMITS, type DayLimits } from './scheduler';
 import { isOpenAtTwilight } from './visitTimes';
 
 const RAINY_LIMITS: DayLimits = { ...FULL_DAY_LIMITS, maxIndexDistance: Infinity };
+/** Three visits leave the day's fourth step for lunch. */
 const PHOTO_LIMITS: DayLimits = {
   times: ['morning', 'afternoon'],
-  maxLoad: 6,
-  maxVisitCount: 4,
+  maxLoad: 5,
+  maxVisitCount: 3,
   maxIndexDistance: 4,
 };
 const FOOD_LIMITS: DayLimits = {

@@ -10,6 +10,7 @@ import {
   createScheduler,
   DURATION_LOADS,
   FULL_DAY_LIMITS,
+  sumLoads,
   type DayLimits,
   type Scheduler,
 } from './scheduler';
@@ -88,8 +89,14 @@ export function outlineActive(points: PointOfInterest[]): PlanOutline {
   const morningLimits: DayLimits = { ...ACTIVE_LIMITS, times: ['morning'] };
   const firstVisits = scheduler.startDay(candidates, morningLimits);
   const secondVisits = scheduler.startDay(candidates, morningLimits);
-  const outlineDay = (visits: Visit[]) =>
-    outlineSightseeingDay(scheduler.extendDay(visits, outdoorPoints, ACTIVE_LIMITS));
+  const outlineDay = (startVisits: Visit[]) => {
+    const visits = scheduler.extendDay(startVisits, outdoorPoints, ACTIVE_LIMITS);
+    // Indoor points are added only when the outdoor ones fill less than half a day.
+    const isUnderfilled = sumLoads(visits) < DURATION_LOADS.halfDay;
+    return outlineSightseeingDay(
+      isUnderfilled ? scheduler.extendDay(visits, candidates, ACTIVE_LIMITS) : visits,
+    );
+  };
   return {
     days: [
       outlineDay(firstVisits),
@@ -102,12 +109,16 @@ export function outlineActive(points: PointOfInterest[]): PlanOutline {
 export function outlineNoCrowd(points: PointOfInterest[]): PlanOutline {
   const scheduler = createScheduler(points);
   const quietPoints = points.filter((point) => !point.tags.includes('busy'));
-  const dawnPoints = points.filter((point) => point.tags.includes('busy') && isOpenAtTwilight(point));
+  const dawnPoints = points.filter(
+    (point) => point.tags.includes('busy') && point.duration === 'short' && isOpenAtTwilight(point),
+  );
   const visitsByDay = scheduleTwoDays(scheduler, quietPoints, NO_CROWD_LIMITS);
   return {
     days: visitsByDay.map((visits) =>
       outlineSightseeingDay(
-        hasFullDayVisit(visits) ? visits : [...scheduler.scheduleAt(dawnPoints, 'dawn'), ...visits],
+        sumLoads(visits) < NO_CROWD_LIMITS.maxLoad
+          ? [...scheduler.scheduleAt(dawnPoints, 'dawn'), ...visits]
+          : visits,
       ),
     ),
     noticeId: visitsByDay.some((visits) => visits.length === 0) ? 'fewQuietSights' : undefined,
