@@ -18,3 +18,7 @@ export async function loadRepository(store) {
 export async function readStoredData(store) {
   return (await loadRepository(new FakeStore(store.values))).getSnapshot().data;
 }
+
+export function findChunkKey(store, collectionName) {
+  return [...store.values.keys()].find((key) => key.startsWith(`moodway:${collectionName}:`));
+}

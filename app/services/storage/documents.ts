@@ -41,6 +41,19 @@ function validateDocument(collectionName: CollectionName, document: unknown): Lo
   return records.length === document.length ? { value: records } : { value: records, fault: 'damaged' };
 }
 
+/** Throws if `value` holds a record that the next load would drop. Records of `storedValue` are not checked again. */
+export function assertValidDocument(
+  collectionName: CollectionName,
+  value: DocumentValue,
+  storedValue: DocumentValue,
+): void {
+  const storedRecords = new Set<unknown>(Array.isArray(storedValue) ? storedValue : []);
+  const changedPart = Array.isArray(value) ? value.filter((record) => !storedRecords.has(record)) : value;
+  if (validateDocument(collectionName, changedPart).fault) {
+    throw new Error(`Write refused: collection "${collectionName}" has an invalid record`);
+  }
+}
+
 export async function readDocument(
   store: Store,
   collectionName: CollectionName,

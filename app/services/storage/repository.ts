@@ -6,7 +6,13 @@ import {
   type UserData,
   type UserDataChange,
 } from '../../types/userData';
-import { quarantineDocument, readDocument, writeDocument, type DocumentFault } from './documents';
+import {
+  assertValidDocument,
+  quarantineDocument,
+  readDocument,
+  writeDocument,
+  type DocumentFault,
+} from './documents';
 import { DraftStore } from './draftStore';
 import { isChunkKey, MANIFEST_KEY } from './keys';
 import { getChunkKeys, readManifest, writeManifest, type ManifestFault, type Revisions } from './manifest';
@@ -141,6 +147,8 @@ export class Repository {
       ...data,
       ...Object.fromEntries(changedNames.map((name) => [name, change[name]])),
     };
+    changedNames.forEach((name) => assertValidDocument(name, nextData[name], data[name]));
+
     const nextRevisions = { ...this.revisions };
     const newChunkKeys: string[] = [];
     try {
