@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { QUIZ_QUESTIONS } from '../catalog/quizQuestions';
 import { addQuizResult } from '../domain/quizResults';
 import type { QuizOption, QuizQuestionId } from '../types/quiz';
@@ -22,9 +22,11 @@ export function useQuiz(onFinish: () => void) {
   // The header's button, Android Back and the iOS swipe all return to the previous question.
   usePreventRemove(questionIndex > 0 && !isFinished, () => setQuestionIndex(questionIndex - 1));
 
+  // Leaving waits for the render that lifts the guard above.
+  const leaveQuiz = useEffectEvent(onFinish);
   useEffect(() => {
-    if (isFinished) onFinish();
-  }, [isFinished, onFinish]);
+    if (isFinished) leaveQuiz();
+  }, [isFinished]);
 
   async function finishQuiz(finalAnswers: Answers) {
     const options = QUIZ_QUESTIONS.flatMap(({ id }) => finalAnswers[id] ?? []);

@@ -48,6 +48,7 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>) {
   return (
     <ListScreen
       sceneId={isEmpty ? 'family' : 'city'}
+      pictureSize={isEmpty ? 'large' : 'regular'}
       title={t('board.title')}
       subtitle={isEmpty ? t('board.emptySubtitle') : countsText}
       headerAction={

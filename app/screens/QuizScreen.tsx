@@ -19,15 +19,6 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
       title={<QuizProgress questionNumber={quiz.questionIndex + 1} questionCount={quiz.questionCount} />}
       headerAction={<Chip role="button" isGlass label={t('quiz.skip')} onPress={() => answerQuestion()} />}
       onBack={quiz.goBack}
-      footer={
-        selectedOption && (
-          <Button
-            label={quiz.isLastQuestion ? t('quiz.seeMatches') : t('quiz.next')}
-            onPress={() => answerQuestion(selectedOption)}
-            style={{ flex: 1 }}
-          />
-        )
-      }
     >
       {quiz.isAnswerRequired && (
         <Notice
@@ -43,6 +34,12 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
         selectedOption={selectedOption}
         onAnswer={answerQuestion}
       />
+      {selectedOption && (
+        <Button
+          label={quiz.isLastQuestion ? t('quiz.seeMatches') : t('quiz.next')}
+          onPress={() => answerQuestion(selectedOption)}
+        />
+      )}
     </Screen>
   );
 }

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: GRADIENTS.primary[1],
   },
-  text: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxs },
+  text: { alignSelf: 'center', maxWidth: 290, paddingBottom: SPACING.xxs },
 });

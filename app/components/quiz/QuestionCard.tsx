@@ -16,7 +16,7 @@ interface QuestionCardProps {
   onAnswer: (option: QuizOption) => void;
 }
 
-const TILE_HEIGHT_FRACTION = 0.215;
+const TILE_HEIGHT_FRACTION = 0.195;
 
 export function QuestionCard({ question, selectedOption, onAnswer }: QuestionCardProps) {
   const { t } = useTranslation();

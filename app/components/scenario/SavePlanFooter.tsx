@@ -16,11 +16,14 @@ export function SavePlanFooter({ scenario, plan }: SavePlanFooterProps) {
   const { isSaved, saveOrOpenTrip } = useSaveScenario(scenario, plan.variantKind);
   const dayCountText = t('catalog.dayCount', { count: plan.dayTitleIds.length });
   const stepCountText = t('catalog.stepCount', { count: plan.steps.length });
+  const isNamedByLength = ['oneDay', 'threeDay', 'sevenDay'].includes(plan.variantKind);
   return (
     <>
       <Column style={{ flex: 2 }}>
         <AppText preset="strong">{t(`catalog.variants.${plan.variantKind}`)}</AppText>
-        <AppText preset="caption" color="muted">{`${dayCountText} · ${stepCountText}`}</AppText>
+        <AppText preset="caption" color="muted">
+          {isNamedByLength ? stepCountText : `${dayCountText} · ${stepCountText}`}
+        </AppText>
       </Column>
       <Button
         variant={isSaved ? 'success' : 'primary'}

@@ -19,7 +19,7 @@ export function VariantTabs({ selectedKind, onSelect }: VariantTabsProps) {
           label={t(`catalog.variants.${variantKind}`)}
           isSelected={variantKind === selectedKind}
           onPress={() => onSelect(variantKind)}
-          style={{ flexGrow: 1 }}
+          style={{ flexGrow: 1, paddingHorizontal: SPACING.sm }}
         />
       ))}
     </Row>

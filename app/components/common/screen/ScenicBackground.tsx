@@ -1,7 +1,8 @@
 import { BlurTargetView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BACKGROUNDS, type SceneId } from '../../../constants/artwork';
 import { applyOpacity, OVERLAY_COLORS } from '../../../constants/colors';
@@ -18,16 +19,24 @@ interface ScenicBackgroundProps extends PropsWithChildren {
   contentTop: number;
   /** A destination's card picture, shown above `contentTop` instead of the scene. */
   artwork?: number;
+  /** Lightens the wash behind the header while the header shows no text. */
+  washStyle?: AnimatedStyle<ViewStyle>;
 }
 
 const SCENE_ASPECT_RATIO = 2340 / 1080;
 /** Every scene's subject ends at about this fraction of its height. */
-const SUBJECT_BOTTOM_FRACTION = 0.475;
+const SUBJECT_BOTTOM_FRACTION = 0.465;
 const WASH_OPACITY = 0.64;
-const WASH_SOLID_HEIGHT = 58;
-const WASH_FADE_HEIGHT = 48;
+const WASH_SOLID_HEIGHT = 62;
+const WASH_FADE_HEIGHT = 44;
 
-export function ScenicBackground({ sceneId, contentTop, artwork, children }: ScenicBackgroundProps) {
+export function ScenicBackground({
+  sceneId,
+  contentTop,
+  artwork,
+  washStyle,
+  children,
+}: ScenicBackgroundProps) {
   const { colors, isDark, isMotionReduced } = useTheme();
   const hasParticles = useUserData((data) => data.settings.particles) && !isMotionReduced;
   const insets = useSafeAreaInsets();
@@ -52,11 +61,13 @@ export function ScenicBackground({ sceneId, contentTop, artwork, children }: Sce
         ) : (
           <Artwork source={artwork} style={{ height: contentTop + RADII.sheet }} />
         )}
-        <LinearGradient
-          colors={[getWashColor(1), getWashColor(1), getWashColor(0.35), getWashColor(0)]}
-          locations={[0, 1 - WASH_FADE_HEIGHT / washHeight, 1 - WASH_FADE_HEIGHT / 2 / washHeight, 1]}
-          style={[styles.wash, { height: washHeight }]}
-        />
+        <Animated.View style={[styles.wash, washStyle]}>
+          <LinearGradient
+            colors={[getWashColor(1), getWashColor(1), getWashColor(0.35), getWashColor(0)]}
+            locations={[0, 1 - WASH_FADE_HEIGHT / washHeight, 1 - WASH_FADE_HEIGHT / 2 / washHeight, 1]}
+            style={{ height: washHeight }}
+          />
+        </Animated.View>
       </BlurTargetView>
       {hasParticles && <AmbientParticles sceneId={sceneId} />}
       <BlurTargetContext value={blurTarget}>{children}</BlurTargetContext>

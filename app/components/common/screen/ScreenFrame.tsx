@@ -73,6 +73,9 @@ export function ScreenFrame({
       ? interpolate(scrollOffset.get(), [restOffset * 0.5, restOffset * 0.85], [0, 1], 'clamp')
       : 1,
   }));
+  const washStyle = useAnimatedStyle(() => ({
+    opacity: hasHero ? interpolate(scrollOffset.get(), [0, restOffset * 0.5], [0.5, 1], 'clamp') : 1,
+  }));
   const heroStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [restOffset * 0.15, restOffset * 0.55], [1, 0], 'clamp'),
   }));
@@ -88,7 +91,7 @@ export function ScreenFrame({
   );
 
   return (
-    <ScenicBackground sceneId={sceneId} artwork={artwork} contentTop={contentTop}>
+    <ScenicBackground sceneId={sceneId} artwork={artwork} contentTop={contentTop} washStyle={washStyle}>
       {hasHero && (
         <Animated.View style={[styles.heroScrim, { top: contentTop - HERO_SCRIM_HEIGHT }, scrimStyle]}>
           <LinearGradient
