@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_LENGTHS } from '../../types/userData';
+import { AppText } from '../common/AppText';
+import { TextField } from '../common/TextField';
+
+interface FieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+interface AmountFieldProps extends FieldProps {
+  label: string;
+  currency: string;
+  error?: string;
+}
+
+export function AmountField({ currency, ...fieldProps }: AmountFieldProps) {
+  return (
+    <TextField
+      {...fieldProps}
+      inputMode="decimal"
+      placeholder="0"
+      trailing={
+        <AppText preset="label" color="muted">
+          {currency.length <= MAX_LENGTHS.currency ? currency : ''}
+        </AppText>
+      }
+    />
+  );
+}
+
+export function CurrencyField(fieldProps: FieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...fieldProps}
+      label={t('preparation.budget.currency')}
+      lengthLimit={MAX_LENGTHS.currency}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      selectTextOnFocus
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { UserData } from '../../types/userData';
+
+export function hasTrip(data: UserData, tripId: string): boolean {
+  return data.trips.some((trip) => trip.id === tripId);
+}
+
+/** Replaces the record that has the id of `record`. Without one, inserts `record` at `index`. */
+export function upsertRecord<StoredRecord extends { id: string }>(
+  records: StoredRecord[],
+  record: StoredRecord,
+  index = records.length,
+): StoredRecord[] {
+  return records.some(({ id }) => id === record.id)
+    ? records.map((storedRecord) => (storedRecord.id === record.id ? record : storedRecord))
+    : [...records.slice(0, index), record, ...records.slice(index)];
+}
