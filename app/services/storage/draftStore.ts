@@ -6,6 +6,7 @@ import type { EnqueueTask } from './taskQueue';
 export class DraftStore {
   private readonly drafts = new Map<string, string>();
   private readonly queuedDraftIds = new Set<string>();
+  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly store: Store,
@@ -30,13 +31,27 @@ export class DraftStore {
     return this.drafts.get(draftId);
   }
 
+  /** Returns the text of every draft whose id starts with `idPrefix`. */
+  list(idPrefix: string): string[] {
+    return [...this.drafts].filter(([draftId]) => draftId.startsWith(idPrefix)).map(([, text]) => text);
+  }
+
+  /** Calls `listener` after each `set` and `remove`. Returns the function that unsubscribes it. */
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
   set(draftId: string, text: string): void {
     this.drafts.set(draftId, text);
     this.queueWrite(draftId);
+    this.listeners.forEach((listener) => listener());
   }
 
   remove(draftId: string): void {
-    if (this.drafts.delete(draftId)) this.queueWrite(draftId);
+    if (!this.drafts.delete(draftId)) return;
+    this.queueWrite(draftId);
+    this.listeners.forEach((listener) => listener());
   }
 
   /** Removes every draft whose id contains `recordId`. */
