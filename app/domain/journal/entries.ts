@@ -1,0 +1,68 @@
+import type { EntryDraft } from '../../types/journal';
+import type { ChangeContext, JournalEntry, UserData, UserDataChange } from '../../types/userData';
+import { sliceAtCodePoint } from '../text';
+import { findInvalidField } from './drafts';
+
+const MAX_EXCERPT_LENGTH = 280;
+
+export function findEntry(data: UserData, entryId: string | undefined): JournalEntry | undefined {
+  return data.journal.find((entry) => entry.id === entryId);
+}
+
+/** Inserts or replaces the entry with `draft.id`. Throws when `findInvalidField` rejects `draft`. */
+export function saveEntry(data: UserData, draft: EntryDraft, context: ChangeContext): UserDataChange {
+  const invalidField = findInvalidField(draft);
+  if (invalidField) throw new Error(`Entry "${draft.id}" has an invalid ${invalidField}`);
+
+  const savedEntry = findEntry(data, draft.id);
+  const trip = data.trips.find(({ id }) => id === draft.tripId);
+  // An entry whose trip was deleted has no tripId and keeps its archetype. Unlinking a trip clears both.
+  const retainedArchetypeId = savedEntry?.tripId === null ? savedEntry.archetypeId : null;
+  const entry: JournalEntry = {
+    id: draft.id,
+    tripId: trip?.id ?? null,
+    archetypeId: trip?.archetypeId ?? retainedArchetypeId,
+    category: draft.category,
+    tag: draft.tag,
+    title: draft.title.trim(),
+    body: draft.body.trim(),
+    rating: draft.rating,
+    date: draft.date,
+    createdAt: savedEntry?.createdAt ?? context.now,
+    updatedAt: context.now,
+  };
+  return {
+    journal: savedEntry
+      ? data.journal.map((other) => (other === savedEntry ? entry : other))
+      : [...data.journal, entry],
+  };
+}
+
+export function deleteEntry(data: UserData, entryId: string): UserDataChange {
+  return { journal: data.journal.filter((entry) => entry.id !== entryId) };
+}
+
+/** Undoes `deleteEntry`. The link is cleared when its trip has been deleted in the meantime. */
+export function restoreEntry(data: UserData, entry: JournalEntry, context: ChangeContext): UserDataChange {
+  if (findEntry(data, entry.id)) return {};
+  const tripId = data.trips.some((trip) => trip.id === entry.tripId) ? entry.tripId : null;
+  return { journal: [...data.journal, { ...entry, tripId, updatedAt: context.now }] };
+}
+
+/** Orders by `date`, then by `createdAt`, latest first. */
+export function compareEntries(left: JournalEntry, right: JournalEntry): number {
+  if (left.date !== right.date) return left.date < right.date ? 1 : -1;
+  if (left.createdAt !== right.createdAt) return left.createdAt < right.createdAt ? 1 : -1;
+  return 0;
+}
+
+export function sortEntries(entries: JournalEntry[]): JournalEntry[] {
+  return [...entries].sort(compareEntries);
+}
+
+/** Returns the start of `text` as one paragraph, so that a card does not lay out 5,000 characters. */
+export function getExcerpt(text: string): string {
+  const trimmedText = text.trim();
+  const excerpt = sliceAtCodePoint(trimmedText, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  return trimmedText.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
+}

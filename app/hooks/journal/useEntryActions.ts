@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useShowToast, type Toast } from '../../contexts/ToastContext';
+import { deleteEntry, restoreEntry, saveEntry } from '../../domain/journal/entries';
+import type { JournalEntry } from '../../types/userData';
+import { useSave, type Operation } from '../useSave';
+import type { EntryForm } from './entryForm';
+
+/** Each action closes the editor when it succeeds. After a failed write the form and its draft stay. */
+export function useEntryActions(form: EntryForm) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const save = useSave();
+  const showToast = useShowToast();
+  const isWriting = useRef(false);
+
+  /** Resolves to false, without writing, for the second tap of a double tap. */
+  async function saveOnce(operation: Operation): Promise<boolean> {
+    if (isWriting.current || !navigation.isFocused()) return false;
+    isWriting.current = true;
+    Keyboard.dismiss();
+    const isSaved = await save(operation);
+    isWriting.current = false;
+    return isSaved;
+  }
+
+  function closeEditor(toast: Toast) {
+    showToast(toast);
+    // The user may have pressed Back while the write was pending.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function submitEntry() {
+    const draft = form.getValues();
+    if (!(await saveOnce((data, context) => saveEntry(data, draft, context)))) return;
+    form.removeDraft();
+    closeEditor({ message: t('journal.editor.saved') });
+  }
+
+  async function removeEntry(entry: JournalEntry) {
+    if (!(await saveOnce((data) => deleteEntry(data, entry.id)))) return;
+    const restoreDraft = form.removeDraft();
+    const undo = () => {
+      restoreDraft();
+      void save((data, context) => restoreEntry(data, entry, context));
+    };
+    closeEditor({ message: t('journal.editor.deleted'), action: { label: t('common.undo'), onPress: undo } });
+  }
+
+  function discardDraft() {
+    if (!navigation.isFocused()) return;
+    const restoreDraft = form.removeDraft();
+    closeEditor({
+      message: t('journal.editor.discarded'),
+      action: { label: t('common.undo'), onPress: restoreDraft },
+    });
+  }
+
+  return { submitEntry, removeEntry, discardDraft };
+}
