@@ -19,14 +19,23 @@ interface DateFieldProps {
   onChange: (calendarDate: string) => void;
   /** Shows a clear button while there is a value. */
   onClear?: () => void;
+  /** Opens the picker at mount. */
+  isInitiallyOpen?: boolean;
 }
 
-export function DateField({ label, value, placeholder, onChange, onClear }: DateFieldProps) {
+export function DateField({
+  label,
+  value,
+  placeholder,
+  onChange,
+  onClear,
+  isInitiallyOpen = false,
+}: DateFieldProps) {
   const { t } = useTranslation();
   const { DatePicker, getNow } = useServices();
   const { colors, isDark } = useTheme();
   const { formatDate, localeTag } = useLanguage();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(isInitiallyOpen);
 
   function togglePicker() {
     Keyboard.dismiss();
