@@ -19,7 +19,7 @@ export type RootStackParamList = {
   SeasonalStudio: undefined;
   WeekendBuilder: undefined;
   Surprise: undefined;
-  HomeCity: undefined;
+  HomeCity: { shouldEnableNearHome?: boolean } | undefined;
 
   RouteStudio: undefined;
   TripDetail: { tripId: string };
