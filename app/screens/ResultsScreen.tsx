@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { getAllScenarios } from '../catalog/scenarios';
 import { RoundButton } from '../components/common/RoundButton';
-import { ListScreen } from '../components/common/screen/ListScreen';
 import { SectionTitle } from '../components/common/SectionTitle';
+import { ScenarioListView } from '../components/explore/ScenarioListView';
+import { ScopeControl } from '../components/explore/ScopeControl';
 import { MoodSummary } from '../components/results/MoodSummary';
-import { ScenarioCard } from '../components/scenario/ScenarioCard';
 import { SCENE_BY_ARCHETYPE } from '../constants/artwork';
-import { rankScenarios } from '../domain/matching';
 import { useMatchProfile } from '../hooks/useMatchProfile';
-import { useNow } from '../hooks/useNow';
+import { useRankedScenarios } from '../hooks/useRankedScenarios';
 import type { ScreenProps } from '../navigation/routes';
 
 const MATCH_COUNT = 20;
@@ -16,14 +15,13 @@ const MATCH_COUNT = 20;
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
   const { t } = useTranslation();
   const profile = useMatchProfile();
-  const month = useNow().getMonth() + 1;
+  const { scenarios, widerScope } = useRankedScenarios(getAllScenarios());
   if (!profile) return null;
 
-  const scenarios = rankScenarios(getAllScenarios(), { profile, month, home: null });
   const matches = scenarios.slice(0, MATCH_COUNT);
   const { id, primaryId } = profile.result;
   return (
-    <ListScreen
+    <ScenarioListView
       key={id}
       sceneId={SCENE_BY_ARCHETYPE[primaryId]}
       title={t(`catalog.archetypes.${primaryId}`)}
@@ -43,12 +41,11 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
             title={t('results.topMatches')}
             detail={t('results.shownCount', { shown: matches.length, total: scenarios.length })}
           />
+          <ScopeControl />
         </>
       }
-      items={matches}
-      getItemKey={(scenario) => scenario.id}
-      renderItem={(scenario) => <ScenarioCard scenario={scenario} />}
-      initialItemCount={3}
+      scenarios={matches}
+      widerScope={widerScope}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getScenarioArtwork } from '../../constants/artwork';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { findMatchingPoint } from '../../domain/discovery/catalogSearch';
 import { useCatalogText } from '../../hooks/useCatalogText';
 import { useScenarioMatch } from '../../hooks/useScenarioMatch';
 import type { Scenario } from '../../types/catalog';
@@ -14,7 +15,8 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
-import { Row } from '../common/Stack';
+import { Column, Row } from '../common/Stack';
+import { ScenarioBadges } from '../explore/ScenarioBadges';
 import { FavoriteButton } from './FavoriteButton';
 import { SaveScenarioButton } from './SaveScenarioButton';
 
@@ -22,9 +24,20 @@ interface ScenarioCardProps {
   scenario: Scenario;
   /** The variant that the card opens and saves. Defaults to the scenario's ideal length. */
   variantKind?: VariantKind;
+  /** Names the point of interest that matched, when the title and location did not. */
+  searchQuery?: string;
+  /** For a screen whose footer saves the scenario. */
+  isSaveHidden?: boolean;
+  isTall?: boolean;
 }
 
-export function ScenarioCard({ scenario, variantKind }: ScenarioCardProps) {
+export function ScenarioCard({
+  scenario,
+  variantKind,
+  searchQuery,
+  isSaveHidden,
+  isTall,
+}: ScenarioCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPercent } = useLanguage();
@@ -32,12 +45,16 @@ export function ScenarioCard({ scenario, variantKind }: ScenarioCardProps) {
   const { score, reason } = useScenarioMatch(scenario);
   const { title, summary } = getScenarioText(scenario);
   const { countryName, regionName } = getLocationNames(scenario);
+  const locationText = `${countryName} · ${regionName}`;
+  const matchingPoint = searchQuery
+    ? findMatchingPoint(scenario, `${title} ${locationText}`, searchQuery)
+    : undefined;
 
   return (
     <Card style={styles.card}>
       <PressableScale
         onPress={() => navigation.navigate('ScenarioDetail', { scenarioId: scenario.id, variantKind })}
-        style={styles.picture}
+        style={[styles.picture, isTall && styles.tallPicture]}
       >
         <Artwork source={getScenarioArtwork(scenario.id)} />
         <Row isWrapping gap={SPACING.xs} style={styles.badges}>
@@ -48,6 +65,7 @@ export function ScenarioCard({ scenario, variantKind }: ScenarioCardProps) {
               label={t('scenario.match', { percent: formatPercent(score) })}
             />
           )}
+          <ScenarioBadges scenario={scenario} />
         </Row>
         <ScrimContent>
           <AppText preset="heading" color="onImage">
@@ -56,7 +74,7 @@ export function ScenarioCard({ scenario, variantKind }: ScenarioCardProps) {
           <Row gap={SPACING.xxs}>
             <Icon name="location" size={13} color="onImage" />
             <AppText preset="badge" color="onImage" style={styles.flexible}>
-              {`${countryName} · ${regionName}`}
+              {locationText}
             </AppText>
           </Row>
         </ScrimContent>
@@ -65,10 +83,17 @@ export function ScenarioCard({ scenario, variantKind }: ScenarioCardProps) {
         <FavoriteButton scenarioId={scenario.id} title={title} variant="onImage" />
       </View>
       <Row gap={SPACING.stack} style={styles.footer}>
-        <AppText color="muted" style={[styles.flexible, styles.reason]}>
-          {reason || summary}
-        </AppText>
-        <SaveScenarioButton scenario={scenario} title={title} variantKind={variantKind} />
+        <Column isFlexible gap={2}>
+          {matchingPoint && (
+            <AppText preset="label" color="accent">
+              {t('discovery.search.includes', { name: matchingPoint.name })}
+            </AppText>
+          )}
+          <AppText color="muted" style={styles.reason}>
+            {reason || summary}
+          </AppText>
+        </Column>
+        {!isSaveHidden && <SaveScenarioButton scenario={scenario} title={title} variantKind={variantKind} />}
       </Row>
     </Card>
   );
@@ -83,6 +108,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.card,
     overflow: 'hidden',
   },
+  tallPicture: { minHeight: 300 },
   badges: { padding: SPACING.stack, paddingRight: TOUCH_TARGET_SIZE + SPACING.gutter },
   favorite: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   footer: { padding: SPACING.stack, paddingLeft: SPACING.gutter },
