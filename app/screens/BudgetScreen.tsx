@@ -1,3 +1,9 @@
-export function BudgetScreen() {
-  return null;
+import { TripBudget } from '../components/preparation/TripBudget';
+import { MissingTripScreen } from '../components/trips/MissingTripScreen';
+import { useTrip } from '../hooks/useTrip';
+import type { ScreenProps } from '../navigation/routes';
+
+export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
+  const trip = useTrip(route.params.tripId);
+  return trip ? <TripBudget key={trip.id} trip={trip} /> : <MissingTripScreen />;
 }

@@ -56,10 +56,10 @@ const SAMPLE_TRIPS: SampleTrip[] = [
 ];
 
 const SAMPLE_BUDGET = [
-  { name: 'Guesthouse', planned: 24_000, spent: 18_000 },
-  { name: 'Train', planned: 7_000, spent: 8_200 },
-  { name: 'Meals', planned: 15_000, spent: 0 },
-  { name: 'Boat and tickets', planned: 6_000, spent: 2_400 },
+  { nameId: 'stay', name: null, planned: 24_000, spent: 18_000 },
+  { nameId: 'transport', name: null, planned: 7_000, spent: 8_200 },
+  { nameId: 'food', name: null, planned: 15_000, spent: 0 },
+  { nameId: 'activities', name: 'Boat and tickets', planned: 6_000, spent: 2_400 },
 ];
 
 function addSampleTrip(data: UserData, sample: SampleTrip, today: string, context: ChangeContext): UserData {
@@ -78,7 +78,6 @@ function addSampleTrip(data: UserData, sample: SampleTrip, today: string, contex
       ...category,
       id: context.createId(),
       tripId: trip.id,
-      nameId: null,
       currency: 'EUR',
       updatedAt: context.now,
     })),

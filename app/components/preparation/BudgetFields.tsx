@@ -11,7 +11,7 @@ interface FieldProps {
 
 interface AmountFieldProps extends FieldProps {
   label: string;
-  currency: string;
+  currency?: string;
   error?: string;
 }
 
@@ -22,9 +22,11 @@ export function AmountField({ currency, ...fieldProps }: AmountFieldProps) {
       inputMode="decimal"
       placeholder="0"
       trailing={
-        <AppText preset="label" color="muted">
-          {currency.length <= MAX_LENGTHS.currency ? currency : ''}
-        </AppText>
+        currency ? (
+          <AppText preset="label" color="muted">
+            {currency.slice(0, MAX_LENGTHS.currency)}
+          </AppText>
+        ) : null
       }
     />
   );

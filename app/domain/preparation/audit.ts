@@ -29,6 +29,10 @@ export function getChecklistProgress(tripItems: ChecklistItem[], list: Checklist
   return { checkedCount, itemCount: items.length, percent };
 }
 
+export function getMissingEssentials(items: ChecklistItem[]): ChecklistItem[] {
+  return items.filter((item) => item.essential && !item.checked);
+}
+
 export function auditTrip(trip: Trip, data: Pick<UserData, 'checklist' | 'budget'>): TripAudit {
   const items = getTripRecords(data.checklist, trip.id);
   const exactPoints = getReadinessPoints(trip, data);
@@ -51,6 +55,6 @@ export function auditTrip(trip: Trip, data: Pick<UserData, 'checklist' | 'budget
       documents: getChecklistProgress(items, 'documents'),
     },
     missingParts: READINESS_PARTS.filter((part) => getUnearnedPoints(part) > 0).sort(compareParts),
-    missingEssentials: items.filter((item) => item.essential && !item.checked),
+    missingEssentials: getMissingEssentials(items),
   };
 }

@@ -101,3 +101,27 @@ export function replaceCurrency(
     ),
   };
 }
+
+/** The part of `planned` that is spent. Spending without a plan counts as all of it. */
+export function getSpentFraction({ planned, spent }: { planned: number; spent: number }): number {
+  return spent === 0 ? 0 : spent / Math.max(planned, spent);
+}
+
+/** One segment for each category with spending. `start` and `length` are fractions of the whole chart. */
+export function getChartSegments(total: CurrencyTotal) {
+  const scale = Math.max(total.planned, total.spent);
+  let start = 0;
+  return total.categories
+    .filter(({ spent }) => spent > 0)
+    .map((category) => {
+      const segment = { category, start, length: category.spent / scale };
+      start += segment.length;
+      return segment;
+    });
+}
+
+/** What is left of the plan, or how far it is exceeded. Without a planned amount, what is spent. */
+export function getBalance({ planned, spent }: { planned: number; spent: number }) {
+  if (planned === 0) return { kind: 'spent', amount: spent } as const;
+  return { kind: spent > planned ? 'over' : 'left', amount: Math.abs(planned - spent) } as const;
+}

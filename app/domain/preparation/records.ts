@@ -14,3 +14,7 @@ export function upsertRecord<StoredRecord extends { id: string }>(
     ? records.map((storedRecord) => (storedRecord.id === record.id ? record : storedRecord))
     : [...records.slice(0, index), record, ...records.slice(index)];
 }
+
+export function hasSameIds(left: { id: string }[], right: { id: string }[]): boolean {
+  return left.length === right.length && left.every(({ id }, index) => id === right[index]?.id);
+}
