@@ -1,3 +1,9 @@
-export function PlanEditorScreen() {
-  return null;
+import { PlanEditor } from '../components/plan/PlanEditor';
+import { MissingTripScreen } from '../components/trips/MissingTripScreen';
+import { useTrip } from '../hooks/useTrip';
+import type { ScreenProps } from '../navigation/routes';
+
+export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>) {
+  const trip = useTrip(route.params.tripId);
+  return trip ? <PlanEditor key={trip.id} trip={trip} /> : <MissingTripScreen />;
 }

@@ -19,6 +19,9 @@ interface StepRowProps {
   isLast: boolean;
   /** Replaces the step's icon. */
   leading?: ReactNode;
+  isChecked?: boolean;
+  /** Shows only the heading and the time of day. */
+  isCompact?: boolean;
 }
 
 const TIME_OF_DAY_TONES: Record<TimeOfDay, Tone> = {
@@ -35,7 +38,7 @@ function getStepIcon({ heading, timeOfDay }: PlanStep | TripStep): IconName {
   return heading.kind === 'dish' ? 'restaurant' : TIME_OF_DAY_ICONS[timeOfDay];
 }
 
-export function StepRow({ scenarioId, step, isLast, leading }: StepRowProps) {
+export function StepRow({ scenarioId, step, isLast, leading, isChecked, isCompact }: StepRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { heading, alternateName, description } = useStepText(scenarioId)(step);
@@ -47,19 +50,23 @@ export function StepRow({ scenarioId, step, isLast, leading }: StepRowProps) {
       </View>
       <Column isFlexible gap={1} style={!isLast && styles.spaced}>
         <Row style={styles.headingRow}>
-          <AppText preset="strong" style={styles.heading}>
+          <AppText
+            preset="strong"
+            color={isChecked ? 'muted' : 'text'}
+            style={[styles.heading, isChecked && styles.checked]}
+          >
             {heading}
           </AppText>
           <AppText preset="caption" color="muted" style={styles.time}>
             {t(`catalog.timesOfDay.${step.timeOfDay}`)}
           </AppText>
         </Row>
-        {alternateName && (
+        {alternateName && !isCompact && (
           <AppText preset="caption" color="link">
             {alternateName}
           </AppText>
         )}
-        {description !== '' && (
+        {description !== '' && !isCompact && (
           <AppText color="muted" style={styles.description}>
             {description}
           </AppText>
@@ -76,6 +83,7 @@ const styles = StyleSheet.create({
   spaced: { paddingBottom: SPACING.gutter },
   headingRow: { alignItems: 'flex-start' },
   heading: { flex: 1 },
+  checked: { textDecorationLine: 'line-through' },
   time: { paddingTop: 2 },
   description: { fontSize: 13, lineHeight: 18 },
 });

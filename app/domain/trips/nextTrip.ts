@@ -1,5 +1,11 @@
 import type { Trip } from '../../types/userData';
-import { addCalendarDays } from '../calendarDate';
+import { addCalendarDays, countDaysBetween } from '../calendarDate';
+
+export type TripTiming =
+  | { kind: 'undated' }
+  | { kind: 'upcoming'; daysUntilStart: number }
+  /** `day` is 1-based. */
+  | { kind: 'inProgress'; day: number };
 
 export function getTripEndDate(trip: Trip): string | null {
   return trip.startDate === null ? null : addCalendarDays(trip.startDate, trip.dayTitleIds.length - 1);
@@ -22,4 +28,13 @@ export function findNextTrip(trips: Trip[], today: string): Trip | undefined {
     if (isEarliest && (getTripEndDate(trip) ?? '') >= today) earliestTrip = trip;
   }
   return earliestTrip ?? latestUndatedTrip;
+}
+
+/** `trip` must not have ended before `today`, which holds for a result of findNextTrip. */
+export function getTripTiming(trip: Trip, today: string): TripTiming {
+  if (trip.startDate === null) return { kind: 'undated' };
+  const daysUntilStart = countDaysBetween(today, trip.startDate);
+  return daysUntilStart > 0
+    ? { kind: 'upcoming', daysUntilStart }
+    : { kind: 'inProgress', day: 1 - daysUntilStart };
 }

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import { TIMES_OF_DAY } from '../../types/plan';
+import { MAX_LENGTHS, type TripStep } from '../../types/userData';
+
+export const stepFormSchema = v.object({
+  stepId: v.string(),
+  heading: v.string(),
+  description: v.string(),
+  day: v.number(),
+  timeOfDay: v.picklist(TIMES_OF_DAY),
+});
+export type StepForm = v.InferOutput<typeof stepFormSchema>;
+
+/** A stored step with the text that the interface shows for it. */
+interface DisplayedStep {
+  step: TripStep;
+  heading: string;
+  description: string;
+}
+
+export function isStepFormValid(form: StepForm): boolean {
+  const headingLength = form.heading.trim().length;
+  return (
+    headingLength > 0 &&
+    headingLength <= MAX_LENGTHS.stepHeading &&
+    form.description.trim().length <= MAX_LENGTHS.stepNote
+  );
+}
+
+/** Text that is unchanged from `original` stays stored as a key, so it still follows the language. */
+export function createStepFromForm(form: StepForm, original?: DisplayedStep): TripStep {
+  const heading = form.heading.trim();
+  const description = form.description.trim();
+  return {
+    id: form.stepId,
+    day: form.day,
+    timeOfDay: form.timeOfDay,
+    heading: heading === original?.heading ? original.step.heading : { kind: 'custom', text: heading },
+    sentenceId: original?.step.sentenceId ?? null,
+    note: description === original?.description ? original.step.note : description,
+    checked: original?.step.checked ?? false,
+  };
+}
