@@ -33,10 +33,11 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   const entryCount = useUserData((data) => data.journal.length);
   const drafts = useEntryDrafts();
   const hasEntries = entryCount > 0;
-  const isFiltered = hasEntries && (appliedFilter.query.trim() !== '' || appliedFilter.category !== null);
+  const isSearching = hasEntries && appliedFilter.query.trim() !== '';
+  const isFiltered = isSearching || (hasEntries && appliedFilter.category !== null);
 
   function startEntry() {
-    // A filter would hide the new entry, or its draft, on return.
+    // A filter would hide the new entry on return.
     setFilter(NO_FILTER);
     navigation.navigate('EntryEditor');
   }
@@ -44,6 +45,8 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   return (
     <ListScreen
       sceneId="coast"
+      // The picture and the footer give way to the results, which would be behind the keyboard.
+      pictureSize={isSearching ? 'small' : 'regular'}
       title={t('journal.title')}
       subtitle={hasEntries ? t('journal.subtitle', { count: entryCount }) : t('journal.emptySubtitle')}
       headerAction={
@@ -104,12 +107,14 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
         )
       }
       footer={
-        <Button
-          label={t('journal.newEntry')}
-          icon="create-outline"
-          onPress={startEntry}
-          style={{ flex: 1 }}
-        />
+        !isSearching && (
+          <Button
+            label={t('journal.newEntry')}
+            icon="create-outline"
+            onPress={startEntry}
+            style={{ flex: 1 }}
+          />
+        )
       }
     />
   );

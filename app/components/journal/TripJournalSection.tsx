@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/layout';
 import { useUserData } from '../../contexts/UserDataContext';
-import { sortEntries } from '../../domain/journal/entries';
+import { sortEntries } from '../../domain/journal/sortEntries';
 import { getTripRecords } from '../../domain/trips/tripRecords';
 import { useEntryDrafts } from '../../hooks/journal/useEntryDrafts';
 import { Button } from '../common/Button';

@@ -49,17 +49,6 @@ export function restoreEntry(data: UserData, entry: JournalEntry, context: Chang
   return { journal: [...data.journal, { ...entry, tripId, updatedAt: context.now }] };
 }
 
-/** Orders by `date`, then by `createdAt`, latest first. */
-export function compareEntries(left: JournalEntry, right: JournalEntry): number {
-  if (left.date !== right.date) return left.date < right.date ? 1 : -1;
-  if (left.createdAt !== right.createdAt) return left.createdAt < right.createdAt ? 1 : -1;
-  return 0;
-}
-
-export function sortEntries(entries: JournalEntry[]): JournalEntry[] {
-  return [...entries].sort(compareEntries);
-}
-
 /** Returns the start of `text` as one paragraph, so that a card does not lay out 5,000 characters. */
 export function getExcerpt(text: string): string {
   const trimmedText = text.trim();

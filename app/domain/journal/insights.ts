@@ -1,7 +1,7 @@
 import { ARCHETYPE_IDS, type ArchetypeId } from '../../types/catalog';
 import type { JournalCategory, JournalTag } from '../../types/journal';
 import type { JournalEntry, Trip } from '../../types/userData';
-import { compareEntries } from './entries';
+import { compareEntries } from './sortEntries';
 
 export const MIN_INSIGHT_ENTRY_COUNT = 3;
 const MAX_PATTERN_COUNT = 3;

@@ -1,22 +1,26 @@
 import { useEffect } from 'react';
 import { useUserData } from '../../contexts/UserDataContext';
-import { sortEntries } from '../../domain/journal/entries';
+import { sortEntries } from '../../domain/journal/sortEntries';
 import { filterEntries, getEntrySearchText, type EntryFilter } from '../../domain/journal/filterEntries';
 import { normalizeSearchText } from '../../domain/search';
 import type { JournalEntry } from '../../types/userData';
 import { useCatalogText } from '../useCatalogText';
 
-const INDEX_BATCH_SIZE = 20;
+/** In UTF-16 code units. Hermes normalizes this much Japanese text, the slowest case, within one frame. */
+const INDEX_BATCH_LENGTH = 8_000;
 const INDEX_BATCH_DELAY_MS = 16;
 
 /** Fills the search cache in small batches, so that the first keystroke does not normalize every entry. */
 function useSearchIndexing(entries: JournalEntry[]): void {
   useEffect(() => {
-    let startIndex = 0;
+    const pendingEntries = [...entries];
     const timer = setInterval(() => {
-      entries.slice(startIndex, startIndex + INDEX_BATCH_SIZE).forEach(getEntrySearchText);
-      startIndex += INDEX_BATCH_SIZE;
-      if (startIndex >= entries.length) clearInterval(timer);
+      let batchLength = 0;
+      while (batchLength < INDEX_BATCH_LENGTH) {
+        const entry = pendingEntries.pop();
+        if (!entry) return clearInterval(timer);
+        batchLength += getEntrySearchText(entry).length;
+      }
     }, INDEX_BATCH_DELAY_MS);
     return () => clearInterval(timer);
   }, [entries]);

@@ -65,7 +65,7 @@ export const JOURNAL_FLOWS: Flow[] = [
     async run(context) {
       const { t, tap, scroll, capture } = context;
       await openSampleJournal(context);
-      await tap('Simit on the bridge');
+      await tap('The early ferry');
       await capture('journal-editor');
       await scroll(2000);
       await capture('journal-editor-scrolled');

@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import type { Prompt } from '../../../catalog/prompts';
-import { SPACING } from '../../../constants/layout';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/layout';
 import { getTextStyle } from '../../../constants/typography';
 import { useLanguage } from '../../../contexts/LanguageContext';
 import { useTheme } from '../../../contexts/ThemeContext';
@@ -18,6 +18,8 @@ interface TitleFieldProps {
   onSubmit: () => void;
   ref: Ref<TextInput>;
 }
+
+const LINE_BREAK_PATTERN = /[\r\n]+/g;
 
 export function TitleField({ form, onSubmit, ref }: TitleFieldProps) {
   const { t } = useTranslation();
@@ -38,12 +40,15 @@ export function TitleField({ form, onSubmit, ref }: TitleFieldProps) {
         label={t('journal.editor.titleLabel')}
         placeholder={t('journal.editor.titlePlaceholder')}
         value={title}
-        onChangeText={(text) => form.setValues({ title: text })}
+        onChangeText={(text) => form.setValues({ title: text.replace(LINE_BREAK_PATTERN, ' ') })}
         lengthLimit={MAX_LENGTHS.entryTitle}
+        // A long title wraps. It is still one paragraph, and the return key moves to the body.
+        multiline
+        scrollEnabled={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={onSubmit}
-        style={{ fontFamily, fontWeight, fontSize: 18 }}
+        style={{ fontFamily, fontWeight, fontSize: 18, minHeight: TOUCH_TARGET_SIZE }}
         // A prompt replaces the title, so the deck is offered only while there is none.
         trailing={
           title === '' && (
