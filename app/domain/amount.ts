@@ -48,7 +48,11 @@ export function normalizeCurrency(currency: string): string {
 
 /** Converts full-width characters to ASCII, and no-break spaces and Swiss apostrophes to spaces. */
 function normalizeAmountText(text: string): string {
-  return text.normalize('NFKC').replace(/。/g, '.').replace(/['’]/g, ' ').trim();
+  return text
+    .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
+    .replace(/。/g, '.')
+    .replace(/[\s'’]/g, ' ')
+    .trim();
 }
 
 /** Only one separator before three digits, as in `1.200`, depends on `locale`. */
