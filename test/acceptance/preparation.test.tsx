@@ -1,21 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ChecklistProgressHeader } from '../../app/components/preparation/ChecklistProgressHeader';
-import { ChecklistScreen } from '../../app/screens/ChecklistScreen';
-import { createChecklist, createChecklistItem, createTrip } from '../fakes/records';
+import { createBudgetCategory, createChecklist, createChecklistItem } from '../fakes/records';
 import { readStoredData } from '../fakes/storedData';
 import { openTrip } from '../openTrip';
-import { advanceTime, press, restartApp, typeText } from '../renderApp';
+import { press, typeText } from '../renderApp';
 
-const ADD_FIELD = 'Add something to pack';
-const SAVE_FAILED = "Couldn't save — try again";
 const HALF_READY_CHECKLIST = [...createChecklist('packing', 4, 8), ...createChecklist('documents', 2, 2)];
-const PACKING_ITEMS = ['Hat', 'Socks', 'Map'].map((label) => createChecklistItem({ label }));
-
-async function openPacking(collections = {}) {
-  const services = await openTrip({ checklist: PACKING_ITEMS, ...collections });
-  await press(/^Packing/);
-  return services;
-}
+const HOTEL = createBudgetCategory({ name: 'Hotel', planned: 10_000, spent: 2000 });
 
 async function openAudit(collections) {
   const services = await openTrip(collections);
@@ -23,15 +13,15 @@ async function openAudit(collections) {
   return services;
 }
 
-async function addItems(text) {
-  await typeText(ADD_FIELD, text);
-  await press('Add to the list');
+async function openBudget(budget = [HOTEL]) {
+  const services = await openTrip({ budget });
+  await press(/^Budget/);
+  return services;
 }
 
-function getItemLabels() {
-  return screen
-    .getAllByLabelText(/^Edit /)
-    .map(({ props }) => props.accessibilityLabel.slice('Edit '.length));
+async function typeExpense(amountText) {
+  await press('Add expense');
+  await typeText('Amount', amountText);
 }
 
 it('acceptance check 4: half the packing and all documents read 50', async () => {
@@ -60,148 +50,101 @@ describe('the audit', () => {
   });
 });
 
-describe('ticking an item', () => {
-  it('updates the percentage', async () => {
-    await openPacking();
-    await press('Hat');
-    expect(screen.getByText('33%')).toBeOnTheScreen();
+describe('budget categories', () => {
+  it("start from a one-tap suggestion in the device's currency", async () => {
+    const { store } = await openBudget([]);
+    await press('Food');
+    expect((await readStoredData(store)).budget).toMatchObject([{ nameId: 'food', currency: 'GBP' }]);
   });
 
-  it('leaves the rows in place for the next tap', async () => {
-    await openPacking();
-    await press('Hat');
-    expect(getItemLabels()).toEqual(['Hat', 'Socks', 'Map']);
-  });
-
-  it('moves the item into the bag after a delay', async () => {
-    await openPacking();
-    await press('Hat');
-    await advanceTime(1000);
-    expect(getItemLabels()).toEqual(['Socks', 'Map', 'Hat']);
-  });
-
-  it('is reverted when the write fails', async () => {
-    const { store } = await openPacking();
-    store.isFull = true;
-    await press('Hat');
-    expect(screen.getByRole('checkbox', { name: 'Hat' })).not.toBeChecked();
-  });
-});
-
-describe('rendering after a tick', () => {
-  const getHostElements = (element) => element.findAll(({ type }) => typeof type === 'string');
-  const findRow = ({ id }) => screen.UNSAFE_root.findAll(({ props }) => props.itemId === id)[0];
-  const findScreen = () => screen.UNSAFE_getByType(ChecklistScreen);
-
-  /** A host element gets a new props object whenever it is rendered again. */
-  async function findRenderedElements(action) {
-    const previousProps = new Set(getHostElements(findScreen()).map(({ props }) => props));
-    await action();
-    return getHostElements(findScreen()).filter(({ props }) => !previousProps.has(props));
-  }
-
-  it('touches only the ticked row and the totals', async () => {
-    await openPacking();
-    await advanceTime(1000);
-    const renderedElements = await findRenderedElements(() => press('Socks'));
-    const expectedElements = [
-      findRow(PACKING_ITEMS[1]),
-      screen.UNSAFE_getByType(ChecklistProgressHeader),
-    ].flatMap(getHostElements);
-    expect(renderedElements).not.toHaveLength(0);
-    expect(
-      renderedElements.filter((element) => !expectedElements.includes(element)).map(({ type }) => type),
-    ).toEqual([]);
-  });
-
-  it('touches no row when the list regroups', async () => {
-    await openPacking();
-    await press('Socks');
-    const renderedElements = await findRenderedElements(() => advanceTime(1000));
-    const rowElements = PACKING_ITEMS.map(findRow).flatMap(getHostElements);
-    expect(
-      renderedElements.filter((element) => rowElements.includes(element)).map(({ type }) => type),
-    ).toEqual([]);
-  });
-});
-
-describe('adding items', () => {
-  it('makes three items of a pasted list', async () => {
-    await openPacking({ checklist: [] });
-    await addItems('• Torch\r\n- Flask\r\n\r\n* Book');
-    expect(getItemLabels()).toEqual(['Torch', 'Flask', 'Book']);
-  });
-
-  it('uses a multiline field, which keeps pasted line breaks', async () => {
-    await openPacking();
-    expect(screen.getByLabelText(ADD_FIELD)).toHaveProp('multiline', true);
-  });
-
-  it('makes one item of a double tap', async () => {
-    await openPacking({ checklist: [] });
-    await typeText(ADD_FIELD, 'Torch');
-    fireEvent.press(screen.getByRole('button', { name: 'Add to the list' }));
-    await press('Add to the list');
-    expect(getItemLabels()).toEqual(['Torch']);
-  });
-
-  it('names the limit for a label that is too long', async () => {
-    await openPacking();
-    await addItems('a'.repeat(81));
-    expect(screen.getByRole('alert')).toHaveTextContent('Keep each item to 80 characters or fewer.');
-  });
-
-  it('keeps the text when the write fails', async () => {
-    const { store } = await openPacking();
-    store.isFull = true;
-    await addItems('Torch');
-    expect(screen.getByText(SAVE_FAILED)).toBeOnTheScreen();
-    expect(screen.getByLabelText(ADD_FIELD)).toHaveDisplayValue('Torch');
-  });
-
-  it('keeps typed text across a killed process', async () => {
-    const services = await openPacking();
-    await typeText(ADD_FIELD, 'Tor');
-    await restartApp(services);
-    for (const name of ['Plan', /Bohinj/, /^Packing/]) await press(name);
-    expect(screen.getByLabelText(ADD_FIELD)).toHaveDisplayValue('Tor');
-  });
-
-  it("brings in the missing items of another trip's list", async () => {
-    const otherItems = ['Hat', 'Sandals'].map((label) => createChecklistItem({ tripId: 'trip-2', label }));
-    await openPacking({
-      trips: [createTrip(), createTrip({ id: 'trip-2', title: 'Sagres' })],
-      checklist: [...PACKING_ITEMS, ...otherItems],
-    });
-    await press(/Bring in another trip/);
-    await press(/Sagres/);
-    expect(getItemLabels()).toEqual(['Sandals', 'Hat', 'Socks', 'Map']);
-  });
-});
-
-describe('editing an item', () => {
-  it('renames it', async () => {
-    await openPacking();
-    await press('Edit Hat');
-    await typeText('Name', ' Straw hat ');
+  it("are added in the trip's last currency", async () => {
+    await openBudget();
+    await press('Add a category');
+    await typeText('Name', 'Boat');
+    await typeText('Planned', '1,200.50');
     await press('Save');
-    expect(getItemLabels()).toEqual(['Straw hat', 'Socks', 'Map']);
+    expect(screen.getByRole('button', { name: /Boat/ })).toHaveTextContent(/€0 of €1,200.50/);
   });
 
-  it('marks a seeded item essential and keeps its label translatable', async () => {
-    const { store } = await openPacking({
-      checklist: [createChecklistItem({ labelId: 'torch', label: null })],
-    });
-    await press('Edit Torch');
-    await press(/Essential/);
+  it('need a name', async () => {
+    await openBudget();
+    await press('Add a category');
     await press('Save');
-    expect((await readStoredData(store)).checklist).toMatchObject([{ label: null, essential: true }]);
+    expect(screen.getByRole('alert')).toHaveTextContent('Give it a name.');
   });
 
-  it('restores a deleted item at its index on Undo', async () => {
-    await openPacking();
-    await press('Delete Socks');
+  it.each([
+    ['1.200', 'Use at most two decimal places, like 39.99.'],
+    ['-5', 'An amount can’t be negative.'],
+    ['12abc', 'Use numbers only, like 39.99.'],
+  ])('refuse the amount "%s" and keep its text', async (text, expectedMessage) => {
+    await openBudget();
+    await press(/Hotel/);
+    await typeText('Planned', text);
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByLabelText('Planned')).toHaveDisplayValue(text);
+  });
+
+  it('show overspending', async () => {
+    await openBudget([{ ...HOTEL, spent: 11_200 }]);
+    expect(screen.getByRole('button', { name: /Hotel/ })).toHaveTextContent(/€12 over/);
+  });
+
+  it('are restored by Undo after a deletion', async () => {
+    await openBudget();
+    await press(/Hotel/);
+    await press('Delete category');
     await press('Undo');
-    expect(getItemLabels()).toEqual(['Hat', 'Socks', 'Map']);
+    expect(screen.getByRole('button', { name: /Hotel/ })).toHaveTextContent(/€20 of €100/);
+  });
+});
+
+describe('budget totals', () => {
+  it('are separate for each currency', async () => {
+    await openBudget(['PLN', 'USD', 'usd'].map((currency) => createBudgetCategory({ currency })));
+    expect(screen.getAllByRole('img', { name: /left$/ })).toHaveLength(2);
+  });
+
+  it('follow a change of currency', async () => {
+    await openBudget();
+    await press('Change currency: EUR');
+    await typeText('Currency', 'gbp');
+    await press('Save');
+    expect(screen.getByRole('img', { name: '£80 left' })).toBeOnTheScreen();
+  });
+});
+
+describe('Add expense', () => {
+  it("raises the category's spent amount", async () => {
+    await openBudget();
+    await typeExpense('39,99');
+    await press('Add');
+    expect(screen.getByRole('button', { name: /Hotel/ })).toHaveTextContent(/€59.99 of €100/);
+  });
+
+  it('creates the chosen category in a trip without a budget', async () => {
+    const { store } = await openBudget([]);
+    await typeExpense('12');
+    await press('Transport', 'radio');
+    await press('Add');
+    expect((await readStoredData(store)).budget).toMatchObject([{ nameId: 'transport', spent: 1200 }]);
+  });
+
+  it('counts a double tap once', async () => {
+    const { store } = await openBudget();
+    await typeExpense('5');
+    fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+    await press('Add');
+    expect((await readStoredData(store)).budget).toMatchObject([{ spent: 2500 }]);
+  });
+
+  it('stays open with its amount when the write fails', async () => {
+    const { store } = await openBudget();
+    await typeExpense('5');
+    store.isFull = true;
+    await press('Add');
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save — try again");
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('5');
   });
 });

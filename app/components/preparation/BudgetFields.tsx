@@ -38,6 +38,7 @@ export function CurrencyField(fieldProps: FieldProps) {
     <TextField
       {...fieldProps}
       label={t('preparation.budget.currency')}
+      placeholder={t('preparation.budget.currencyExamples')}
       lengthLimit={MAX_LENGTHS.currency}
       autoCapitalize="characters"
       autoCorrect={false}

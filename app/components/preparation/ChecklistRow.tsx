@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import type { ChecklistSection } from '../../domain/preparation/checklistRows';
 import { useChecklistItem, useDeleteItem, useItemLabel } from '../../hooks/useChecklist';
 import type { ChecklistItem } from '../../types/userData';
 import { RoundButton } from '../common/RoundButton';
@@ -11,11 +12,17 @@ import { ItemCheckbox } from './ItemCheckbox';
 interface ChecklistRowProps {
   tripId: string;
   itemId: string;
+  section: ChecklistSection;
   onEdit: (item: ChecklistItem) => void;
 }
 
 /** The React Compiler cannot cache the elements of a list's renderItem, so this component uses memo. */
-export const ChecklistRow = memo(function ChecklistRow({ tripId, itemId, onEdit }: ChecklistRowProps) {
+export const ChecklistRow = memo(function ChecklistRow({
+  tripId,
+  itemId,
+  section,
+  onEdit,
+}: ChecklistRowProps) {
   const { t } = useTranslation();
   const item = useChecklistItem(tripId, itemId);
   const getLabel = useItemLabel();
@@ -25,7 +32,7 @@ export const ChecklistRow = memo(function ChecklistRow({ tripId, itemId, onEdit 
   return (
     <Row gap={0} style={styles.row}>
       <Column isFlexible>
-        <ItemCheckbox item={item} badge="essential" />
+        <ItemCheckbox item={item} badge={section === 'unchecked' ? 'essential' : undefined} />
       </Column>
       <RoundButton
         icon="create-outline"

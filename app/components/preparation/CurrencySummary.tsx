@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: 0,
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.xxs,
   },
   amount: { maxWidth: '100%' },
 });

@@ -13,7 +13,7 @@ import { PART_APPEARANCES } from './appearance';
 interface ItemCheckboxProps {
   item: ChecklistItem;
   /** `essential` marks an essential item. `list` names the item's list. */
-  badge: 'essential' | 'list';
+  badge?: 'essential' | 'list';
 }
 
 export function ItemCheckbox({ item, badge }: ItemCheckboxProps) {

@@ -16,7 +16,7 @@ export function TripAudit({ trip }: { trip: Trip }) {
   const essentials = getMissingEssentials(useDebouncedTripItems(trip.id));
   return (
     <ListScreen
-      sceneId="mountain"
+      sceneId="village"
       title={t('preparation.audit.title')}
       subtitle={getTripTitle(trip)}
       listHeader={

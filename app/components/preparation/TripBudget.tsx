@@ -51,7 +51,7 @@ export function TripBudget({ trip }: { trip: Trip }) {
   );
 
   const footer = (
-    <Row isFlexible isWrapping gap={SPACING.sm} style={styles.footer}>
+    <Row isFlexible gap={SPACING.sm} style={styles.footer}>
       <Button
         label={t('preparation.budget.addCategory')}
         variant={isEmpty ? 'primary' : 'soft'}
@@ -113,5 +113,5 @@ export function TripBudget({ trip }: { trip: Trip }) {
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'stretch' },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
 });

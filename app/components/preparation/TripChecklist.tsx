@@ -34,7 +34,7 @@ export function TripChecklist({ trip, list }: TripChecklistProps) {
     if (row.kind === 'item') {
       return (
         <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-          <ChecklistRow tripId={trip.id} itemId={row.key} onEdit={setEditedItem} />
+          <ChecklistRow tripId={trip.id} itemId={row.key} section={row.section} onEdit={setEditedItem} />
         </CardSegment>
       );
     }

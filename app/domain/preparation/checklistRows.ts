@@ -5,15 +5,16 @@ export type ChecklistSection = 'unchecked' | 'checked';
 
 export type ChecklistListRow =
   | { kind: 'section'; key: ChecklistSection; itemCount: number }
-  | { kind: 'item'; key: string; isFirst: boolean; isLast: boolean };
+  | { kind: 'item'; key: string; section: ChecklistSection; isFirst: boolean; isLast: boolean };
 
-function createSectionRows(key: ChecklistSection, items: ChecklistItem[]): ChecklistListRow[] {
+function createSectionRows(section: ChecklistSection, items: ChecklistItem[]): ChecklistListRow[] {
   if (items.length === 0) return [];
   return [
-    { kind: 'section', key, itemCount: items.length },
+    { kind: 'section', key: section, itemCount: items.length },
     ...items.map((item, index) => ({
       kind: 'item' as const,
       key: item.id,
+      section,
       isFirst: index === 0,
       isLast: index === items.length - 1,
     })),
@@ -34,9 +35,12 @@ export function groupItemsByChecked(items: ChecklistItem[]): ChecklistListRow[] 
   ];
 }
 
+const HALFWAY_PERCENT = 45;
+const NEARLY_DONE_PERCENT = 70;
+
 export function getProgressStage({ checkedCount, percent }: ChecklistProgress) {
   if (checkedCount === 0) return 'notStarted';
-  if (percent < 45) return 'started';
-  if (percent < 70) return 'halfway';
+  if (percent < HALFWAY_PERCENT) return 'started';
+  if (percent < NEARLY_DONE_PERCENT) return 'halfway';
   return percent < 100 ? 'nearlyDone' : 'complete';
 }
