@@ -8,10 +8,6 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/app', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
-    // Babel must process @gorhom/bottom-sheet, as Metro does, to compile its worklets.
-    transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
-      (pattern) => pattern.replace('(?!(', '(?!(@gorhom|'),
-    ),
     setupFiles: ['<rootDir>/test/setup/hermesGlobals.ts', '<rootDir>/test/setup/nativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/testGuards.ts'],
   };
