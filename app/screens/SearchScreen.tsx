@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SCENARIO_COUNT } from '../catalog/scenarios';
 import { EmptyState } from '../components/common/EmptyState';
 import { SearchField } from '../components/common/SearchField';
 import { ScenarioListView } from '../components/explore/ScenarioListView';
@@ -18,7 +19,11 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
       sceneId="coast"
       pictureSize="small"
       title={t('discovery.search.title')}
-      subtitle={searchQuery === '' ? undefined : t('home.ideaCount', { count: scenarios.length })}
+      subtitle={
+        searchQuery === ''
+          ? t('discovery.explore.subtitle', { count: SCENARIO_COUNT })
+          : t('home.ideaCount', { count: scenarios.length })
+      }
       listHeader={
         <SearchField
           autoFocus

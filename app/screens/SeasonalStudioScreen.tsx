@@ -13,7 +13,7 @@ import { WiderScopeOffer } from '../components/explore/WiderScopeOffer';
 import type { SceneId } from '../constants/artwork';
 import { SPACING } from '../constants/layout';
 import { useLanguage } from '../contexts/LanguageContext';
-import { buildRoutePacks } from '../domain/discovery/routePacks';
+import { buildRoutePacks, prioritizeMonth } from '../domain/discovery/routePacks';
 import { getCurrentSeason, getPeriodMonths } from '../domain/discovery/seasons';
 import { useFilterText } from '../hooks/useFilterText';
 import { useHomeCity } from '../hooks/useHomeCity';
@@ -40,7 +40,9 @@ export function SeasonalStudioScreen() {
   // A new home city can change the hemisphere, and move the selected month out of the season.
   const selectedMonth = seasonMonths.find((month) => month === selection.month);
   const months = getPeriodMonths(selectedMonth ?? season, calendar);
-  const { items: packs, widerScope } = useScopedItems(buildRoutePacks(getAllScenarios(), months, home));
+  const { items: packs, widerScope } = useScopedItems(
+    prioritizeMonth(buildRoutePacks(getAllScenarios(), months, home), calendar.month),
+  );
   return (
     <ListScreen
       sceneId={SCENE_BY_SEASON[season]}

@@ -10,10 +10,12 @@ import { PlanTimeline } from '../components/plan/PlanTimeline';
 import { ScenarioCard } from '../components/scenario/ScenarioCard';
 import { SCENE_BY_ARCHETYPE } from '../constants/artwork';
 import { SPACING } from '../constants/layout';
+import { useCatalogText } from '../hooks/useCatalogText';
 import { useWeekendBuilder } from '../hooks/useWeekendBuilder';
 
 export function WeekendBuilderScreen() {
   const { t } = useTranslation();
+  const { getScenarioText } = useCatalogText();
   const { request, setRequest, proposal, proposalIndex, proposalCount, widerScope, showNextProposal } =
     useWeekendBuilder();
   return (
@@ -21,7 +23,7 @@ export function WeekendBuilderScreen() {
       sceneId={SCENE_BY_ARCHETYPE[request.archetypeId]}
       pictureSize="small"
       title={t('discovery.weekend.title')}
-      subtitle={t('discovery.weekend.subtitle')}
+      subtitle={proposal ? getScenarioText(proposal.scenario).destination : t('discovery.weekend.subtitle')}
       footer={
         proposal && (
           <ProposalFooter

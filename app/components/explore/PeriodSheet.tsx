@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { TravelPeriod } from '../../domain/discovery/seasons';
 import { useFilterText } from '../../hooks/useFilterText';
@@ -8,7 +8,6 @@ import { Chip } from '../common/Chip';
 import { SectionTitle } from '../common/SectionTitle';
 import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
-import { TileGrid } from '../common/TileGrid';
 import { SeasonTiles } from './SeasonTiles';
 
 interface PeriodSheetProps {
@@ -40,15 +39,13 @@ export function PeriodSheet({ period, onSelect, onClose }: PeriodSheetProps) {
       <SectionTitle icon="partly-sunny" title={t('discovery.filters.seasonsHeading')} />
       <SeasonTiles selectedSeason={SEASONS.find((season) => season === period)} onSelect={onSelect} />
       <SectionTitle icon="calendar" title={t('discovery.filters.monthsHeading')} />
-      <View role="radiogroup">
-        <TileGrid columnCount={3} gap={SPACING.xs}>
-          {MONTHS.map(renderChip)}
-        </TileGrid>
-      </View>
+      <Row role="radiogroup" isWrapping gap={SPACING.xs}>
+        {MONTHS.map(renderChip)}
+      </Row>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.sm },
 });

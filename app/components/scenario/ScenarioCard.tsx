@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getScenarioArtwork } from '../../constants/artwork';
+import type { IconName } from '../../constants/icons';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { findMatchingPoint } from '../../domain/discovery/catalogSearch';
+import { isInSeason } from '../../domain/discovery/seasons';
 import { useCatalogText } from '../../hooks/useCatalogText';
+import { useDistanceText } from '../../hooks/useDistanceText';
+import { useLocalCalendar } from '../../hooks/useLocalCalendar';
 import { useScenarioMatch } from '../../hooks/useScenarioMatch';
 import type { Scenario } from '../../types/catalog';
 import type { VariantKind } from '../../types/plan';
@@ -16,7 +20,6 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 import { Column, Row } from '../common/Stack';
-import { ScenarioBadges } from '../explore/ScenarioBadges';
 import { FavoriteButton } from './FavoriteButton';
 import { SaveScenarioButton } from './SaveScenarioButton';
 
@@ -31,6 +34,17 @@ interface ScenarioCardProps {
   isTall?: boolean;
 }
 
+function Caption({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row gap={SPACING.xxs} style={styles.shrinking}>
+      <Icon name={icon} size={13} color="onImage" />
+      <AppText preset="badge" color="onImage" style={styles.shrinking}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
 export function ScenarioCard({
   scenario,
   variantKind,
@@ -42,6 +56,8 @@ export function ScenarioCard({
   const navigation = useNavigation();
   const { formatPercent } = useLanguage();
   const { getScenarioText, getLocationNames } = useCatalogText();
+  const { month } = useLocalCalendar();
+  const distanceText = useDistanceText().formatDistanceFromHome(scenario);
   const { score, reason } = useScenarioMatch(scenario);
   const { title, summary } = getScenarioText(scenario);
   const { countryName, regionName } = getLocationNames(scenario);
@@ -65,17 +81,17 @@ export function ScenarioCard({
               label={t('scenario.match', { percent: formatPercent(score) })}
             />
           )}
-          <ScenarioBadges scenario={scenario} />
+          {isInSeason(scenario, [month]) && (
+            <Badge tone="onImage" icon="sunny" label={t('discovery.inSeasonNow')} />
+          )}
         </Row>
         <ScrimContent>
           <AppText preset="heading" color="onImage">
             {title}
           </AppText>
-          <Row gap={SPACING.xxs}>
-            <Icon name="location" size={13} color="onImage" />
-            <AppText preset="badge" color="onImage" style={styles.flexible}>
-              {locationText}
-            </AppText>
+          <Row isWrapping style={styles.captions}>
+            <Caption icon="location" text={locationText} />
+            {distanceText !== null && <Caption icon="navigate" text={distanceText} />}
           </Row>
         </ScrimContent>
       </PressableScale>
@@ -112,6 +128,7 @@ const styles = StyleSheet.create({
   badges: { padding: SPACING.stack, paddingRight: TOUCH_TARGET_SIZE + SPACING.gutter },
   favorite: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   footer: { padding: SPACING.stack, paddingLeft: SPACING.gutter },
-  flexible: { flex: 1 },
+  captions: { justifyContent: 'space-between', rowGap: 2 },
+  shrinking: { flexShrink: 1 },
   reason: { fontSize: 13, lineHeight: 18 },
 });

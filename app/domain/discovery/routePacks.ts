@@ -33,11 +33,17 @@ const THEME_IDS: Record<ArchetypeId, PackThemeId> = {
   softFamilyTrip: 'slow',
 };
 
-/** A pack crosses a border only between these countries, which have no checks between them. */
+/**
+ * A pack crosses a border only within one of these areas, which have no border checks. The Baltic countries
+ * are a separate area because Kaliningrad lies between them and the Polish coast.
+ */
 // prettier-ignore
-const SCHENGEN_COUNTRY_CODES = [
-  'AT', 'BE', 'BG', 'CH', 'CZ', 'DE', 'DK', 'EE', 'ES', 'FI', 'FR', 'GR', 'HR', 'HU',
-  'IS', 'IT', 'LT', 'LV', 'NL', 'NO', 'PL', 'PT', 'RO', 'SE', 'SI', 'SK',
+const OPEN_BORDER_AREAS = [
+  [
+    'AT', 'BE', 'BG', 'CH', 'CZ', 'DE', 'DK', 'ES', 'FR', 'GR', 'HR',
+    'HU', 'IT', 'NL', 'NO', 'PL', 'PT', 'RO', 'SE', 'SI', 'SK',
+  ],
+  ['EE', 'FI', 'LT', 'LV'],
 ];
 
 const MIN_STOP_COUNT = 3;
@@ -50,7 +56,7 @@ function groupByThemeAndArea(scenarios: Scenario[]): Scenario[][] {
   const groups: Record<string, Scenario[]> = {};
   for (const scenario of scenarios) {
     const countryCode = getCountryCode(scenario);
-    const areaId = SCHENGEN_COUNTRY_CODES.includes(countryCode) ? 'schengen' : countryCode;
+    const areaId = OPEN_BORDER_AREAS.find((area) => area.includes(countryCode))?.[0] ?? countryCode;
     (groups[`${THEME_IDS[scenario.archetypeId]}:${areaId}`] ??= []).push(scenario);
   }
   return Object.values(groups);
@@ -117,4 +123,12 @@ export function buildRoutePacks(
   return home
     ? sortByDistance(packs, home)
     : packs.sort((first, second) => hashText(first.id) - hashText(second.id));
+}
+
+/** Moves the packs that are in season in `month` to the front and keeps the order otherwise. */
+export function prioritizeMonth(packs: readonly RoutePack[], month: number): RoutePack[] {
+  return [
+    ...packs.filter(({ months }) => months.includes(month)),
+    ...packs.filter(({ months }) => !months.includes(month)),
+  ];
 }

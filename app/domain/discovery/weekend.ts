@@ -21,10 +21,11 @@ const MAX_IDEAL_DAY_COUNT = 3;
 const MIN_EASY_POINT_COUNT = 2;
 const PENALTIES = { outOfSeason: 6, secondaryArchetype: 5, perEnergyLevel: 2, otherLength: 1 };
 
-/** True when the scenario has the points of interest that the variant of `energy` needs on both days. */
+/** True when the scenario has points of interest that give a plan of this `energy`. */
 function supportsEnergy({ pointsOfInterest }: Scenario, energy: Level): boolean {
   if (energy === 'high') return pointsOfInterest.some(({ effort }) => effort !== 'low');
-  if (energy === 'medium') return true;
+  // The weekend variant always visits the first point, which is the signature sight.
+  if (energy === 'medium') return pointsOfInterest[0]?.effort !== 'high';
   const easyPoints = pointsOfInterest.filter(
     ({ effort, duration, tags }) => effort === 'low' && duration !== 'fullDay' && !tags.includes('evening'),
   );
