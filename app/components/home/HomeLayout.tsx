@@ -26,6 +26,8 @@ export function HomeLayout({ sceneId, header, hasScrim, children }: HomeLayoutPr
     <ScenicBackground sceneId={sceneId} contentTop={height * SUBJECT_BOTTOM_FRACTION}>
       <ScrollView
         bounces={false}
+        // Otherwise this view takes the first tap on a dialog of the next trip card, to close the keyboard.
+        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
