@@ -26,7 +26,7 @@ export function RouteStudioScreen() {
   const hasTrips = trips.length > 0;
   return (
     <ListScreen
-      sceneId="mountain"
+      sceneId="village"
       title={t('planning.studio.title')}
       subtitle={hasTrips ? t('home.tripCount', { count: trips.length }) : t('planning.studio.emptySubtitle')}
       listHeader={

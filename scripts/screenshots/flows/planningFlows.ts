@@ -99,6 +99,9 @@ export const PLANNING_FLOWS: Flow[] = [
       await capture('planning-home-today');
       await tap(t('planning.nextTrip.addNote'));
       await capture('planning-quick-note');
+      await tap(t('common.cancel'));
+      await tap(t('planning.nextTrip.addExpense'));
+      await capture('planning-quick-expense');
     },
   },
 ];
