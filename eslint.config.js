@@ -25,7 +25,9 @@ const restrictedProperties = [
   ...NETWORK_GLOBALS.flatMap((property) =>
     ['globalThis', 'global', 'window'].map((object) => ({ object, property, message: networkMessage })),
   ),
-  ...['downloadFileAsync', 'openURL', 'prefetch'].map((property) => ({ property, message: networkMessage })),
+  ...['downloadFileAsync', 'createDownloadTask', 'upload', 'createUploadTask', 'openURL', 'prefetch'].map(
+    (property) => ({ property, message: networkMessage }),
+  ),
   ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'Locale'].map((property) => ({
     object: 'Intl',
     property,
