@@ -1,33 +1,37 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MICRO_CHALLENGES } from '../catalog/guides';
+import { EmptyState } from '../components/common/EmptyState';
 import { ListScreen } from '../components/common/screen/ListScreen';
 import { ChallengeCard, ChallengeOption } from '../components/companion/ChallengeCard';
+import { ChallengeFilters, type ChallengeFilter } from '../components/companion/ChallengeFilters';
 import { ChallengesFooter } from '../components/companion/ChallengesFooter';
-import { ChipGroup } from '../components/companion/ChipGroup';
 import { TripSelector } from '../components/companion/TripSelector';
-import { ARCHETYPE_ICONS } from '../constants/icons';
 import { SPACING } from '../constants/layout';
 import { filterByArchetype } from '../domain/companion/ordering';
 import { useSelectedTrip } from '../hooks/useSelectedTrip';
+import { findChallenges } from '../hooks/useTripGuides';
 import type { ScreenProps } from '../navigation/routes';
-import { ARCHETYPE_IDS, type ArchetypeId } from '../types/catalog';
 
-type MoodFilter = ArchetypeId | 'all';
+function filterChallenges(filter: ChallengeFilter, attachedIds: string[] = []) {
+  if (filter === 'attached') return findChallenges(attachedIds);
+  return filter === 'all' ? MICRO_CHALLENGES : filterByArchetype(MICRO_CHALLENGES, filter);
+}
 
 export function ChallengesScreen({ route }: ScreenProps<'Challenges'>) {
   const { t } = useTranslation();
   const [trip, selectTrip] = useSelectedTrip(route.params?.tripId);
-  const [chosenMood, setChosenMood] = useState<MoodFilter>();
+  const [chosenFilter, setChosenFilter] = useState<ChallengeFilter>();
   const tripId = trip?.id;
-  const defaultMood: MoodFilter = trip?.archetypeId ?? 'all';
-  const mood = chosenMood ?? defaultMood;
-  const moods = [...new Set<MoodFilter>(['all', defaultMood, ...ARCHETYPE_IDS])];
+  const tripArchetypeId = trip?.archetypeId;
+  const filter = chosenFilter ?? tripArchetypeId ?? 'all';
+  // Undefined under the other filters, so that attaching a challenge does not re-render their lists.
+  const attachedIds = filter === 'attached' ? trip?.challengeIds : undefined;
   const title = t('companion.tools.challenges');
 
   function changeTrip(selectedTripId: string) {
     selectTrip(selectedTripId);
-    setChosenMood(undefined);
+    setChosenFilter(undefined);
   }
 
   return (
@@ -44,20 +48,15 @@ export function ChallengesScreen({ route }: ScreenProps<'Challenges'>) {
             emptyMessage={t('companion.trips.emptyChallenges')}
             onSelect={changeTrip}
           />
-          <ChipGroup
+          <ChallengeFilters
             key={tripId}
-            label={t('companion.challenges.mood')}
-            selectedValue={mood}
-            onSelect={setChosenMood}
-            options={moods.map((value) =>
-              value === 'all'
-                ? { value, label: t('companion.all') }
-                : { value, label: t(`catalog.archetypes.${value}`), icon: ARCHETYPE_ICONS[value] },
-            )}
+            tripArchetypeId={tripArchetypeId}
+            filter={filter}
+            onChange={setChosenFilter}
           />
         </>
       }
-      items={mood === 'all' ? MICRO_CHALLENGES : filterByArchetype(MICRO_CHALLENGES, mood)}
+      items={filterChallenges(filter, attachedIds)}
       itemGap={SPACING.sm}
       getItemKey={(challenge) => challenge.id}
       renderItem={(challenge) =>
@@ -66,6 +65,17 @@ export function ChallengesScreen({ route }: ScreenProps<'Challenges'>) {
         ) : (
           <ChallengeCard challenge={challenge} />
         )
+      }
+      emptyState={
+        <EmptyState
+          icon="trail-sign"
+          title={t('companion.challenges.emptyTitle')}
+          message={t('companion.challenges.emptyMessage')}
+          secondaryAction={{
+            label: t('companion.challenges.showSuggestions'),
+            onPress: () => setChosenFilter(undefined),
+          }}
+        />
       }
       footer={tripId && <ChallengesFooter tripId={tripId} />}
     />

@@ -6,6 +6,7 @@ import { ActionCard } from '../components/common/ActionCard';
 import { Card } from '../components/common/Card';
 import { Screen } from '../components/common/screen/Screen';
 import { SectionTitle } from '../components/common/SectionTitle';
+import { getCountryArtwork } from '../components/companion/countryArtwork';
 import { CountryFacts } from '../components/companion/CountryFacts';
 import { CountryList } from '../components/companion/CountryList';
 import { CountrySelector } from '../components/companion/CountrySelector';
@@ -27,12 +28,13 @@ export function CultureCompassScreen({ navigation, route }: ScreenProps<'Culture
   if (!destination) return <CountryList title={title} onSelect={setDestination} />;
 
   const { countryCode, languageCode } = destination;
+  const countryName = getCountryName(countryCode);
   const [featuredCard, ...otherCards] = getCultureCards(countryCode);
   const region = REGION_TEMPLATES.find(
     (template) => template.countryCode === countryCode && template.languageCode === languageCode,
   );
   return (
-    <Screen sceneId="oldtown" title={title} subtitle={t('companion.hints.culture')}>
+    <Screen sceneId="oldtown" artwork={getCountryArtwork(countryCode)} title={title} subtitle={countryName}>
       <CountrySelector toolTitle={title} countryCode={countryCode} onSelect={setDestination} />
       <SectionTitle icon="information-circle" title={t('companion.culture.facts')} />
       <CountryFacts countryCode={countryCode} />
@@ -40,7 +42,7 @@ export function CultureCompassScreen({ navigation, route }: ScreenProps<'Culture
       {featuredCard && (
         <FeaturedTip
           icon={CULTURE_TOPIC_STYLES[featuredCard.topic].icon}
-          overline={getCountryName(countryCode)}
+          overline={countryName}
           title={t(`culture.topics.${featuredCard.topic}`)}
           text={t(featuredCard.textKey)}
         />

@@ -1,10 +1,11 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REMINDER_CATEGORIES, TRAVEL_REMINDERS } from '../catalog/guides';
+import { REMINDER_CATEGORIES, TRAVEL_REMINDERS, type ReminderCategory } from '../catalog/guides';
 import { Card } from '../components/common/Card';
 import { Divider } from '../components/common/Divider';
 import { Screen } from '../components/common/screen/Screen';
 import { SectionTitle } from '../components/common/SectionTitle';
+import { ChipGroup } from '../components/companion/ChipGroup';
 import { FeaturedTip } from '../components/companion/FeaturedTip';
 import { TipRow } from '../components/companion/TipRow';
 import { REMINDER_CATEGORY_STYLES } from '../components/companion/topicStyles';
@@ -14,6 +15,8 @@ import { useNow } from '../hooks/useNow';
 
 export function ResponsibleTravelScreen() {
   const { t } = useTranslation();
+  const [selectedCategory, setSelectedCategory] = useState<ReminderCategory | null>(null);
+  const categories = selectedCategory ? [selectedCategory] : REMINDER_CATEGORIES;
   const dailyReminder = getDailyReminder(TRAVEL_REMINDERS, toCalendarDate(useNow()));
   return (
     <Screen
@@ -29,7 +32,20 @@ export function ResponsibleTravelScreen() {
           text={t(`guides.travelReminders.${dailyReminder.id}.text`)}
         />
       )}
-      {REMINDER_CATEGORIES.map((category) => (
+      <ChipGroup<ReminderCategory | null>
+        label={t('companion.category')}
+        selectedValue={selectedCategory}
+        onSelect={setSelectedCategory}
+        options={[
+          { value: null, label: t('companion.all') },
+          ...REMINDER_CATEGORIES.map((category) => ({
+            value: category,
+            label: t(`guides.reminderCategories.${category}`),
+            icon: REMINDER_CATEGORY_STYLES[category].icon,
+          })),
+        ]}
+      />
+      {categories.map((category) => (
         <Fragment key={category}>
           <SectionTitle
             icon={REMINDER_CATEGORY_STYLES[category].icon}

@@ -101,7 +101,7 @@ describe('Phrasebook', () => {
 
   it('says when it lacks the language of the region', async () => {
     await openPhrasebookFor('ge-tbilisi');
-    expect(screen.getByText('No phrases in this language yet')).toBeOnTheScreen();
+    expect(screen.getByText('No phrases in this language')).toBeOnTheScreen();
   });
 
   it('offers another language of the country for a language that it lacks', async () => {
@@ -236,6 +236,18 @@ describe('Micro Challenges', () => {
     ]);
   });
 
+  it('lists a picked challenge of another mood under Picked', async () => {
+    await openTool('Micro Challenges', [{ ...LAKE_TRIP, challengeIds: ['getOffOneStopEarly'] }]);
+    await press('Picked');
+    expect(screen.getByRole('checkbox', { name: CITY_CHALLENGE })).toBeChecked();
+  });
+
+  it('says when no challenge is picked', async () => {
+    await openTool('Micro Challenges');
+    await press('Picked');
+    expect(screen.getByText('No challenges picked yet')).toBeOnTheScreen();
+  });
+
   it('reports a failed write', async () => {
     const services = await openTool('Micro Challenges');
     services.store.rejectWrite();
@@ -256,6 +268,12 @@ describe('the read-only guides', () => {
     await openTool('Transit Prep', []);
     await press(guides.transitCards.ferry.title);
     expect(screen.queryByText(guides.transitCards.flight.tips.first)).not.toBeOnTheScreen();
+  });
+
+  it('filters the responsible travel reminders by category', async () => {
+    await openTool('Responsible Travel', []);
+    await press(guides.reminderCategories.transport, 'radio');
+    expect(screen.queryByRole('heading', { name: guides.reminderCategories.nature })).not.toBeOnTheScreen();
   });
 
   it('lists every responsible travel reminder', async () => {

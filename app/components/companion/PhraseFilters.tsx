@@ -26,7 +26,7 @@ export function PhraseFilters({ filter, onChange }: PhraseFiltersProps) {
         onChangeQuery={(query) => onChange({ ...filter, query })}
       />
       <ChipGroup<PhraseCategory | null>
-        label={t('companion.phrasebook.category')}
+        label={t('companion.category')}
         selectedValue={filter.category}
         onSelect={(category) => onChange({ ...filter, category })}
         options={[

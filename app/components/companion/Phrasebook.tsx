@@ -71,6 +71,7 @@ export function Phrasebook({ destination, onChangeDestination }: PhrasebookProps
           label={t('companion.phrasebook.language')}
           options={languageCodes.map((code) => ({ value: code, label: getLanguageName(code) }))}
           selectedValue={languageCode}
+          isWrapping
           onSelect={selectLanguage}
         />
       )}
@@ -98,6 +99,8 @@ export function Phrasebook({ destination, onChangeDestination }: PhrasebookProps
     <>
       <ListScreen
         sceneId="city"
+        // The small picture leaves room for the matches above the keyboard.
+        pictureSize={filter.query === '' ? 'regular' : 'small'}
         title={title}
         subtitle={getLanguageName(languageCode)}
         listHeader={listHeader}

@@ -39,7 +39,7 @@ export function ThumbnailCard({
       style={[useCardStyle(), styles.card]}
     >
       <Thumbnail source={artwork} size={60} />
-      <Column isFlexible gap={2}>
+      <Column isFlexible gap={2} style={styles.text}>
         {overline && (
           <AppText preset="overline" color="accent">
             {overline}
@@ -67,4 +67,5 @@ export function ThumbnailCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingRight: SPACING.gutter },
+  text: { paddingVertical: SPACING.xxs },
 });

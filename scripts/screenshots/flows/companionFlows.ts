@@ -98,6 +98,9 @@ export const COMPANION_FLOWS: Flow[] = [
       await capture('companion-day-bag');
       await tap(t('common.back'));
       await tap(t('companion.tools.challenges'));
+      await tap(t('companion.challenges.picked'));
+      await capture('companion-challenges-none-picked');
+      await tap(t('companion.challenges.showSuggestions'));
       await tap(t('guides.microChallenges.sitByWaterInSilence'));
       await tap(t('guides.microChallenges.compareWaterColours'));
       await capture('companion-challenges');
