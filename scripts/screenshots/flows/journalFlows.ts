@@ -76,4 +76,18 @@ export const JOURNAL_FLOWS: Flow[] = [
       await capture('journal-deleted');
     },
   },
+  {
+    name: 'journal-trip',
+    hasSampleData: true,
+    async run({ t, tap, findControls, capture }) {
+      await tap(t('home.tripCount', { count: 5 }));
+      await tap('İstanbul by ferry');
+      await findControls(t('journal.trip.write')).scrollIntoViewIfNeeded();
+      await capture('journal-trip');
+      await tap(t('common.back'));
+      await tap('Bohinj with Ana');
+      await findControls(t('journal.trip.write')).scrollIntoViewIfNeeded();
+      await capture('journal-trip-empty');
+    },
+  },
 ];

@@ -52,7 +52,7 @@ export function TitleField({ form, onSubmit, ref }: TitleFieldProps) {
         // A prompt replaces the title, so the deck is offered only while there is none.
         trailing={
           title === '' && (
-            <View style={{ marginRight: -SPACING.md }}>
+            <View style={{ alignSelf: 'flex-start', marginRight: -SPACING.md }}>
               <RoundButton
                 icon="albums"
                 variant="plain"
