@@ -10,6 +10,7 @@ import { ListRow } from '../common/ListRow';
 import { SectionTitle } from '../common/SectionTitle';
 import { StartDateField } from './StartDateField';
 import { StatusField } from './StatusField';
+import { TitleField } from './TitleField';
 import { VariantField } from './VariantField';
 
 export function TripDetailsSection({ trip }: { trip: Trip }) {
@@ -22,6 +23,8 @@ export function TripDetailsSection({ trip }: { trip: Trip }) {
     <>
       <SectionTitle icon="options" title={t('planning.trip.details')} />
       <Card style={{ gap: SPACING.sm, padding: SPACING.stack }}>
+        <TitleField trip={trip} />
+        <Divider />
         <StartDateField tripId={tripId} startDate={trip.startDate} />
         <Divider />
         <StatusField tripId={tripId} status={trip.status} />
