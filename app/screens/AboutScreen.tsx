@@ -17,7 +17,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useTranslation();
   return (
     <Screen
-      sceneId="mountain"
+      sceneId="forest"
       title={t('settings.about.title')}
       subtitle={t('settings.about.version', { version: appConfig.expo.version })}
     >

@@ -8,7 +8,7 @@ export function LicencesScreen() {
   const { t } = useTranslation();
   return (
     <ListScreen
-      sceneId="creative"
+      sceneId="coast"
       title={t('settings.licences.title')}
       subtitle={t('settings.licences.subtitle')}
       listHeader={<LicenceOverview />}

@@ -44,12 +44,15 @@ function findCopyright(text: string): string | undefined {
 }
 
 function readPackage(directory: string): LicensedWork {
-  const { name, license, author } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
+  const { name, license, author, repository } = JSON.parse(
+    readFileSync(path.join(directory, 'package.json'), 'utf8'),
+  );
   if (typeof license !== 'string') throw new Error(`Package "${name}" has no "license" field`);
   const fileName = readdirSync(directory).find((entryName) => /^licen[cs]e(\.\w+)?$/i.test(entryName));
   const text = fileName ? readFileSync(path.join(directory, fileName), 'utf8') : '';
-  const authorName = (author?.name ?? author)?.replace(/\s*[<(].*/, '') || `The ${name} authors`;
-  return { name, licence: license, copyright: findCopyright(text) ?? `Copyright (c) ${authorName}`, text };
+  // Without a copyright line, the author or else the repository identifies the holder.
+  const holder = author?.name ?? author ?? repository?.url?.replace(/^git\+|\.git$/g, '') ?? '';
+  return { name, licence: license, copyright: findCopyright(text) ?? holder, text };
 }
 
 function readFont(name: string, licencePath: string): LicensedWork {
@@ -61,7 +64,7 @@ function readFont(name: string, licencePath: string): LicensedWork {
 function formatLicenceText(text: string): string {
   return text
     .replace(COPYRIGHT_PATTERN, '')
-    .replace(/^-{3,}\s*$/gm, '')
+    .replace(/^[-=]{3,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)

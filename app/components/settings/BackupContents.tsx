@@ -28,7 +28,8 @@ export function BackupContents({ summaries }: BackupContentsProps) {
   const { t } = useTranslation();
   const { formatNumber } = useLanguage();
   return (
-    <Column gap={SPACING.sm}>
+    // Focusable, so that a keyboard can scroll the dialog on a small screen.
+    <Column tabIndex={0} gap={SPACING.sm}>
       {summaries.every((summary) => summary.restoredCount === 0) && (
         <Notice tone="success" icon="checkmark-circle" message={t('settings.restore.nothingNew')} />
       )}
