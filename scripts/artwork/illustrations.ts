@@ -4,10 +4,12 @@ import type { Scene } from './engine/canvas';
 import type { Picture } from './engine/render';
 import type { PaletteId } from './palettes';
 import { SCENES } from './scenes';
-import { drawCanyonCrossing } from './scenes/mountains';
+import { drawCanyonCrossing } from './scenes/canyons';
+import { drawHilltopVillage } from './scenes/countryside';
 import * as people from './scenes/quizPeople';
 import * as views from './scenes/quizViews';
 import { drawBridgeSkyline } from './scenes/skyline';
+import { drawVillageLane } from './scenes/streets';
 import { drawCafeSquare, drawMarketSquare } from './scenes/towns';
 import type { Architecture } from './types';
 
@@ -33,11 +35,11 @@ const QUIZ_ILLUSTRATIONS: Record<QuizOptionId, Illustration> = {
   needThrill: defineIllustration(drawCanyonCrossing, 'arid', 'canyon'),
   needTogetherness: defineIllustration(views.drawKiteFlying, 'temperate', 'spring'),
   paceResting: defineIllustration(people.drawHammock, 'tropical', 'lagoon'),
-  paceStrolling: defineIllustration(people.drawVillageLane, 'mediterranean', 'golden', 0, 'mediterranean'),
+  paceStrolling: defineIllustration(drawVillageLane, 'mediterranean', 'golden', 0, 'mediterranean'),
   paceExploring: defineIllustration(views.drawSightseeing, 'temperate', 'coral', 1, 'european'),
   paceClimbing: defineIllustration(people.drawSummit, 'alpine', 'blueHour'),
   crowdNobody: defineIllustration(views.drawEmptyMoor, 'nordic', 'dawn'),
-  crowdLocals: defineIllustration(SCENES.village, 'temperate', 'golden', 1, 'european'),
+  crowdLocals: defineIllustration(drawHilltopVillage, 'temperate', 'golden', 1, 'european'),
   crowdCafes: defineIllustration(drawCafeSquare, 'mediterranean', 'seaside', 0, 'mediterranean'),
   crowdCity: defineIllustration(SCENES.skyline, 'temperate', 'dusk', 0, 'newWorld'),
   afternoonBoat: defineIllustration(views.drawRowing, 'temperate', 'dawn'),
@@ -65,14 +67,14 @@ const ARCHETYPE_ILLUSTRATIONS: Record<ArchetypeId, Illustration> = {
   lakeSilence: defineIllustration(SCENES.mountainLake, 'alpine', 'dawn'),
   coastalBreak: defineIllustration(SCENES.cliffs, 'temperate', 'seaside'),
   oldTownWeekend: defineIllustration(SCENES.riverTown, 'temperate', 'amber', 0, 'european'),
-  villageSlowTrip: defineIllustration(SCENES.village, 'mediterranean', 'golden', 2, 'mediterranean'),
+  villageSlowTrip: defineIllustration(drawHilltopVillage, 'mediterranean', 'golden', 2, 'mediterranean'),
   creativeEscape: defineIllustration(SCENES.painter, 'mediterranean', 'lilac'),
   adventureDay: defineIllustration(SCENES.canyon, 'arid', 'canyon', 1),
   softFamilyTrip: defineIllustration(SCENES.meadow, 'temperate', 'spring'),
 };
 
 const COLLECTION_ILLUSTRATIONS: Record<CollectionId, Illustration> = {
-  oneDay: defineIllustration(SCENES.cliffs, 'mediterranean', 'lagoon', 1),
+  oneDay: defineIllustration(SCENES.beach, 'temperate', 'seaside'),
   weekend: defineIllustration(SCENES.riverTown, 'temperate', 'dusk', 5, 'european'),
   longer: defineIllustration(SCENES.railway, 'alpine', 'noon'),
   noCrowd: defineIllustration(SCENES.cabin, 'nordic', 'autumn'),

@@ -12,7 +12,7 @@ import { hasImage, removeUnusedImages, writeImages } from './writers/images';
 import { writeCardTables, writeIllustrationTable } from './writers/tables';
 
 /** As many cards as the 22 MB artwork budget holds. */
-const CARD_COUNT = 290;
+const CARD_COUNT = 284;
 const CARD_WIDTH = 1200;
 
 const { values: options } = parseArgs({

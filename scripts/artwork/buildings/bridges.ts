@@ -86,3 +86,15 @@ export function drawRopeBridge(canvas: Canvas, startX: number, endX: number, y: 
   canvas.drawStroke(hangers.join(''), color, 1.4);
   canvas.drawStroke(`M${startX} ${y + 24}v-92l-60 80M${endX} ${y + 24}v-92l60 80`, color, 5);
 }
+
+export function drawFootbridge(canvas: Canvas, x: number, y: number): void {
+  const color = canvas.architecture === 'eastAsian' ? '#d8442c' : '#fff4e0';
+  canvas.drawGroup({ x, y }, () => {
+    drawPerson(canvas, { x: 10, y: -48, height: 96, hasDress: true, hasHat: true });
+    const posts = createRange(9).map(
+      (index) => `M${(index - 4) * 38} ${-48 * (1 - ((index - 4) / 4.2) ** 2)}v-38`,
+    );
+    canvas.drawLine('M-160 0Q0 -96 160 0', color, 13, 0.2);
+    canvas.drawLine(`M-160 -32Q0 -128 160 -32${posts.join('')}`, color, 5);
+  });
+}

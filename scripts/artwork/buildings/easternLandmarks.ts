@@ -1,6 +1,6 @@
 import type { Canvas } from '../engine/canvas';
 import { createRange } from '../engine/math';
-import { buildArcade, buildArch, drawHouse } from './house';
+import { buildArcade, drawHouse } from './house';
 import { drawCurvedRoof } from './roofs';
 import { drawTower, OPENING_COLOR } from './westernLandmarks';
 

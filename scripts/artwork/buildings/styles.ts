@@ -37,6 +37,7 @@ export interface BuildingStyle {
   floorCount: number;
   townLandmarks: Scene[];
   ruralLandmark: Scene;
+  citadel?: Scene;
 }
 
 const TERRACOTTA_COLORS = ['#c8502f', '#b4422e', '#dc6c3c'];
@@ -52,6 +53,7 @@ const STYLES: Record<Architecture, BuildingStyle> = {
     trims: ['frames', 'timber', 'frames'],
     floorCount: 3,
     townLandmarks: [drawCastle, drawCathedral, drawTownHall, drawChurch],
+    citadel: drawCastle,
     ruralLandmark: drawChurch,
   },
   parisian: {
@@ -71,7 +73,8 @@ const STYLES: Record<Architecture, BuildingStyle> = {
     roofTypes: ['gable', 'mansard'],
     trims: ['frames'],
     floorCount: 3,
-    townLandmarks: [drawFortress, drawCathedral, drawTownHall],
+    townLandmarks: [drawCathedral, drawTownHall],
+    citadel: drawFortress,
     ruralLandmark: drawChurch,
   },
   dutch: {
@@ -101,7 +104,8 @@ const STYLES: Record<Architecture, BuildingStyle> = {
     roofTypes: ['hip'],
     trims: ['shutters'],
     floorCount: 3,
-    townLandmarks: [drawBasilica, drawFortress, drawBellTower],
+    townLandmarks: [drawBasilica, drawBellTower, drawBasilica],
+    citadel: drawFortress,
     ruralLandmark: drawBellTower,
   },
   aegean: {
@@ -121,7 +125,7 @@ const STYLES: Record<Architecture, BuildingStyle> = {
     roofTypes: ['hip'],
     trims: ['timber', 'shutters'],
     floorCount: 3,
-    townLandmarks: [drawMosque, drawMosque, drawFortress],
+    townLandmarks: [drawMosque],
     ruralLandmark: drawMosque,
   },
   desert: {

@@ -26,6 +26,13 @@ export function drawTownLandmark(canvas: Canvas, transform: Transform): void {
   canvas.drawGroup(transform, () => canvas.pickVariant(getBuildingStyle(canvas).townLandmarks)(canvas));
 }
 
+/** Draws the style's citadel, or a town landmark if it has none. */
+export function drawCitadel(canvas: Canvas, transform: Transform): void {
+  const { citadel } = getBuildingStyle(canvas);
+  if (citadel) canvas.drawGroup(transform, () => citadel(canvas));
+  else drawTownLandmark(canvas, transform);
+}
+
 export function drawRuralLandmark(canvas: Canvas, transform: Transform): void {
   canvas.drawGroup(transform, () => getBuildingStyle(canvas).ruralLandmark(canvas));
 }

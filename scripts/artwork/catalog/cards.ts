@@ -20,17 +20,20 @@ const SEA_PALETTES: PaletteId[] = ['seaside', 'coral', 'dawn', 'lagoon', 'blueHo
 const TOWN_PALETTES: PaletteId[] = ['amber', 'seaside', 'dusk', 'dawn', 'coral', 'blueHour', 'golden'];
 const WINTER_PALETTES: PaletteId[] = ['winter', 'winterDusk'];
 
-/** Compositions whose light does not depend on the landscape, unless it is arid. */
+/** Compositions with their own palettes. In an arid landscape, only coasts and desert landforms keep them. */
 const COMPOSITION_PALETTES: Partial<Record<Composition, PaletteId[]>> = {
-  skyline: ['dusk', 'seaside', 'ember', 'blueHour', 'coral'],
+  skyline: ['dusk', 'seaside', 'amber', 'blueHour', 'dawn'],
   riverTown: TOWN_PALETTES,
   square: TOWN_PALETTES,
   atelier: ['lilac', 'coral', 'seaside', 'amber', 'blueHour'],
   painter: ['lilac', 'coral', 'golden', 'noon', 'dawn'],
-  bamboo: ['jungle', 'forest', 'golden'],
+  bamboo: ['jungle', 'forest'],
+  karst: ['jungle', 'lagoon'],
+  dunes: ['sand', 'canyon'],
+  canyon: ['canyon', 'sand', 'ember'],
   harbor: SEA_PALETTES,
   cliffs: SEA_PALETTES,
-  beach: ['lagoon', 'coral', 'seaside', 'dawn', 'dusk'],
+  beach: ['lagoon', 'coral', 'seaside', 'dawn', 'noon'],
 };
 
 /** Palettes that show a season, and so suit only some of a setting's scenarios. */
@@ -38,8 +41,11 @@ export const SEASONAL_PALETTE_IDS = ['spring', 'autumn'] as const;
 
 function getPaletteIds({ composition, landscape, isWinter }: Setting): PaletteId[] {
   if (isWinter) return WINTER_PALETTES;
-  const isDesert = landscape === 'arid' && !['harbor', 'cliffs', 'beach'].includes(composition);
-  return (isDesert ? undefined : COMPOSITION_PALETTES[composition]) ?? LANDSCAPE_PALETTES[landscape];
+  const prefersAridPalettes =
+    landscape === 'arid' && !['harbor', 'cliffs', 'beach', 'canyon', 'dunes'].includes(composition);
+  return (
+    (prefersAridPalettes ? undefined : COMPOSITION_PALETTES[composition]) ?? LANDSCAPE_PALETTES[landscape]
+  );
 }
 
 /** Returns card number `index` of `setting`. A card's look depends on nothing else, so it never changes. */

@@ -44,7 +44,7 @@ function drawRidgeTree(canvas: Canvas, [x, y]: Point, height: number, tones: str
     (landscape === 'temperate' && canvas.sampleNoise(x / 150, y / 60) > 0.15);
   if (isConifer) return drawConifer(canvas, { x, y, height, tones });
   if (landscape === 'tropical' && height > 30 && canvas.getRandom() < 0.1)
-    return drawPalm(canvas, { x, y, height: height * 1.3, tones });
+    return canvas.drawHazy(0.35, () => drawPalm(canvas, { x, y, height: height * 1.3, tones }));
   for (const index of createRange(4)) {
     const radius = height * canvas.getRandom(0.15, 0.24);
     const [lobeX, lobeY] = [x + canvas.getRandom(-0.22, 0.22) * height, y - height * (0.4 - index * 0.11)];

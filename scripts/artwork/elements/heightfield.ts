@@ -123,7 +123,7 @@ export function createHeightfield(
     ? createMountainSampler(canvas, peaks, roughness, landform === 'volcano')
     : createPlateauSampler(canvas, peaks, PROFILES[landform]);
   const columnCount = Math.round(WIDTH * resolution);
-  const rowCount = Math.round((isConical ? 190 : 260) * resolution);
+  const rowCount = Math.round((isConical ? 250 : 260) * resolution);
   const minZ = Math.min(...peaks.map((peak) => (peak.offsetZ ?? 0) - peak.radius * (isConical ? 1 : 1.25)));
   const maxZ = Math.max(...peaks.map((peak) => (peak.offsetZ ?? 0) + peak.radius * (isConical ? 0.15 : 0.4)));
   const stepZ = (maxZ - minZ) / rowCount;

@@ -205,3 +205,20 @@ export function drawLighthouse(canvas: Canvas, transform: Transform): void {
     canvas.drawSymmetric('M0 -227H20Q14 -246 0 -248Z', bandColor);
   });
 }
+
+export function drawLookoutTower(canvas: Canvas, transform: Transform): void {
+  canvas.drawGroup(transform, () => {
+    canvas.drawLine('M-58 0L-34 -240M58 0L34 -240', WOOD_COLOR, 7, 0.2);
+    canvas.drawLine(
+      'M-56 -10L50 -90H-50L42 -170H-42L34 -240M56 -10L-50 -90M50 -90L-42 -170M42 -170L-34 -240',
+      WOOD_COLOR,
+      3.4,
+      0.2,
+    );
+    canvas.drawGlow(0, -280, 120, 90, '#ffb454', 0.5);
+    canvas.drawSymmetric('M0 -240H40V-308H0Z', WOOD_COLOR);
+    canvas.drawPath('M-33 -300h19v30h-19ZM-9 -300H9v30H-9ZM14 -300H33v30H14Z', LAMP_COLOR);
+    canvas.drawSymmetric('M0 -306H64L0 -346Z', '#b8443c');
+    canvas.drawLine('M-62 -240H62V-262H-62ZM-31 -240v-22M0 -240v-22M31 -240v-22', '#d8a060', 3.4);
+  });
+}

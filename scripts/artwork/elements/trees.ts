@@ -51,7 +51,7 @@ function drawDistantConifer(canvas: Canvas, { x, y, height, tones }: TreeOptions
 
 export function drawConifer(canvas: Canvas, options: TreeOptions): void {
   const { x, y, height, tones } = options;
-  if (height < 130) return drawDistantConifer(canvas, options);
+  if (height < 180) return drawDistantConifer(canvas, options);
   const [color, litColor] = [sampleRamp(tones, 0), sampleRamp(tones, 0.9)];
   const halfWidth = height * canvas.getRandom(0.18, 0.24);
   const tierCount = Math.round(clampValue(height / 18, 12, 32));

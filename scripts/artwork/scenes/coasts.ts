@@ -1,12 +1,11 @@
 import { drawHouseRow, drawTownLandmark } from '../buildings/town';
 import { drawFerry, drawSailboat, drawSmallBoat } from '../elements/boats';
-import { drawBackdrop, drawBoulder, drawRidge } from '../elements/ground';
-import { drawFamily, drawPerson } from '../elements/people';
-import { drawLighthouse, drawParasol } from '../elements/props';
+import { drawBackdrop, drawRidge } from '../elements/ground';
+import { drawPerson } from '../elements/people';
+import { drawLighthouse } from '../elements/props';
 import { drawBirds, drawSky } from '../elements/sky';
 import { drawTerrain } from '../elements/terrain';
-import { drawPalm, getFoliageTones } from '../elements/trees';
-import { drawGrass, drawLocalShrub, drawLocalTree } from '../elements/vegetation';
+import { drawLocalTree } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
 import { computeBell, createRange, formatPoints, sampleCurve } from '../engine/math';
 
@@ -44,7 +43,7 @@ function drawSurf(canvas: Canvas, x: number, y: number, radius: number): void {
   }
 }
 
-export const drawCliffs: Scene = (canvas) => {
+const drawHeadlandLayout: Scene = (canvas) => {
   const [x, baseY, height] = [canvas.getRandom(300, 380), 650, canvas.getRandom(190, 220)];
   const peaks = [
     { x, height, radius: 230 },
@@ -65,7 +64,7 @@ export const drawCliffs: Scene = (canvas) => {
   const topY = baseY - height + 10;
   if (canvas.landscape !== 'nordic')
     for (const treeX of [40, 120]) drawLocalTree(canvas, treeX, topY - 22, canvas.getRandom(100, 150));
-  if (canvas.pickVariant([true, true, false])) {
+  if (canvas.getRandom() < 0.7) {
     drawLighthouse(canvas, { x, y: topY, scale: 0.92 });
   } else {
     drawPerson(canvas, { x: x + 60, y: topY + 8, height: 110, pose: 'hiking', coatColor: '#d03f74' });
@@ -75,94 +74,39 @@ export const drawCliffs: Scene = (canvas) => {
   drawBirds(canvas, 600, 310);
 };
 
-/** Draws shallows, foam and sand below a shoreline that starts near `y`. */
-export function drawShore(canvas: Canvas, y: number): void {
-  const buildEdge = (offsetY: number, seed: number) =>
-    formatPoints(
-      sampleCurve(120, (fraction) => [
-        fraction * 1080,
-        y +
-          offsetY +
-          fraction ** 2 * 190 +
-          canvas.sampleNoise(fraction * 3, seed * 0.3) * 16 +
-          Math.abs(canvas.sampleNoise(fraction * 10, seed)) * 8,
-      ]),
-    );
-  ['#38c4cc', '#7ce0d4', '#c4f0e0'].forEach((color, index) => {
-    const edge = buildEdge(index * 26 - 72, index);
-    canvas.drawPath(`${edge}V972H0Z`, canvas.tintColor(color), canvas.palette.hasCumulus ? 0.55 : 0.25);
-    canvas.drawStroke(edge, '#ffffff', 2 + index * 2, 0.45 + index * 0.2, index < 2 ? '90 24 30 16' : 'none');
-  });
-  const shoreline = buildEdge(0, 3);
-  canvas.drawPath(`${shoreline}V972H0Z`, canvas.tintColor('#e0c090', 0.08));
-  canvas.drawStroke(shoreline, '#ffffff', 8, 0.95);
-  const sandColor = canvas.tintColor('#fce4b0', canvas.palette.hasCumulus ? 0 : 0.12);
-  canvas.drawPath(
-    `${buildEdge(22, 3.4)}V972H0Z`,
-    canvas.createRamp([sandColor, sandColor, canvas.tintColor('#e0b080', 0.4)], y, 972),
-  );
-}
-
-export function drawBeachVegetation(canvas: Canvas): void {
-  if (canvas.landscape === 'tropical') {
-    drawPalm(canvas, { x: 60, y: 700, height: 380, tones: getFoliageTones(canvas) }, -0.08);
-    drawPalm(canvas, { x: 120, y: 740, height: 580, tones: getFoliageTones(canvas, 0.08) }, 0.24);
-  } else if (canvas.landscape === 'mediterranean') {
-    drawLocalTree(canvas, 70, 720, 430, 0.1);
-  } else {
-    drawBoulder(canvas, 110, 660, 130);
-    drawBoulder(canvas, 200, 680, 60);
-  }
-  drawLocalShrub(canvas, 40, 790, 110, 0.2);
-  drawGrass(canvas, {
-    getY: (x) => 800 + x * 0.2,
-    count: 150,
-    height: 70,
-    color: canvas.getDepthColor(0.7),
-    spreadY: 120,
-  });
-}
-
-export const drawBeach: Scene = (canvas) => {
-  drawOpenSea(canvas, canvas.palette.hasCumulus ? undefined : 390);
-  const peaks = [
-    { x: 0, height: canvas.getRandom(130, 200), radius: 300 },
-    { x: canvas.getRandom(330, 420), height: 80, radius: 70 },
+const drawSeaStackLayout: Scene = (canvas) => {
+  const vegetationSlope = canvas.landscape === 'arid' ? undefined : 1.4;
+  const stacks = [
+    { x: 560, height: canvas.getRandom(220, 290), radius: 90 },
+    { x: 740, offsetZ: 110, height: 160, radius: 70 },
+    { x: 880, offsetZ: 220, height: 90, radius: 50 },
   ];
+  drawOpenSea(canvas, canvas.palette.hasCumulus ? undefined : 380);
+  for (const stack of stacks) drawSurf(canvas, stack.x, 600 - (stack.offsetZ ?? 0) * 0.22, stack.radius);
   drawTerrain(canvas, {
     landform: 'cliff',
-    baseY: 505,
-    tilt: 0.08,
-    peaks,
-    haze: 0.2,
-    vegetationSlope: canvas.landscape === 'arid' ? undefined : 1.9,
+    baseY: 600,
+    tilt: 0.22,
+    peaks: stacks,
+    vegetationSlope,
+    haze: 0.1,
     fogHeight: 0,
   });
-  drawSailboat(canvas, { x: canvas.getRandom(780, 900), y: 540, scale: 0.9 });
-  drawShore(canvas, 585);
-  const subject = canvas.pickVariant(['parasols', 'couple', 'family']);
-  if (subject === 'parasols') {
-    canvas.drawShape('M400 690l30 -22h130l-14 22Z', '#3185fc');
-    drawParasol(canvas, { x: 320, y: 650, scale: 0.9, angle: -6 }, '#f0a030');
-    drawParasol(canvas, { x: 450, y: 684, scale: 1.35, angle: 8 }, '#e0507c');
-    drawPerson(canvas, { x: 510, y: 682, height: 150, pose: 'sitting', hasHat: true, hasDress: true });
-  } else if (subject === 'couple') {
-    drawPerson(canvas, { x: 440, y: 680, height: 170, pose: 'holdingHands', coatColor: '#fff0dc' });
-    drawPerson(canvas, {
-      x: 520,
-      y: 680,
-      height: 162,
-      pose: 'holdingHands',
-      coatColor: '#e0507c',
-      hasDress: true,
-      hasHat: true,
-    });
-  } else {
-    drawFamily(canvas, 450, 690, 165);
-  }
-  drawBirds(canvas, 620, 290);
-  drawBeachVegetation(canvas);
+  drawTerrain(canvas, {
+    landform: 'cliff',
+    baseY: 940,
+    tilt: 0.1,
+    peaks: [{ x: 40, height: 360, radius: 470 }],
+    vegetationSlope,
+    fogHeight: 300,
+    fogColor: canvas.palette.water.near,
+  });
+  drawPerson(canvas, { x: 240, y: 604, height: 180, hasPack: true, hasHat: true, coatColor: '#d03f74' });
+  drawBirds(canvas, 380, 300);
 };
+
+export const drawCliffs: Scene = (canvas) =>
+  canvas.pickVariant([drawHeadlandLayout, drawSeaStackLayout])(canvas);
 
 export const drawHarbor: Scene = (canvas) => {
   const waterY = 630;

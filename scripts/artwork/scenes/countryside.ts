@@ -16,7 +16,8 @@ import { drawLocalShrub, drawLocalTree } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
 import { mixColor, sampleRamp } from '../engine/color';
 import { computeBell, computeSmoothstep, createRange, formatPoints, sampleCurve } from '../engine/math';
-import { drawMesas } from './mountains';
+import { drawMesas } from './canyons';
+import { drawVillageLane, drawVillagePond } from './streets';
 
 function drawCropRows(canvas: Canvas, field: Ridge): void {
   const tones = getFoliageTones(canvas);
@@ -45,7 +46,7 @@ function drawWheatField(canvas: Canvas, y: number): void {
   }
 }
 
-export const drawVillage: Scene = (canvas) => {
+export const drawHilltopVillage: Scene = (canvas) => {
   const hillX = canvas.getRandom(430, 620);
   const hasSheep =
     canvas.landscape !== 'tropical' && canvas.architecture !== 'eastAsian' && !canvas.palette.isWinter;
@@ -101,6 +102,14 @@ export const drawVillage: Scene = (canvas) => {
   drawLocalTree(canvas, 1020, 790, 300, 0.1);
   drawBirds(canvas, 240, 310);
   drawForeground(canvas);
+};
+
+export const drawVillage: Scene = (canvas) => {
+  const layouts =
+    canvas.landscape === 'arid' || canvas.landscape === 'mediterranean'
+      ? [drawHilltopVillage, drawVillageLane]
+      : [drawHilltopVillage, drawVillagePond, drawHilltopVillage, drawVillageLane];
+  (canvas.palette.isWinter ? drawHilltopVillage : canvas.pickVariant(layouts))(canvas);
 };
 
 export const drawTerraces: Scene = (canvas) => {

@@ -1,5 +1,7 @@
+import { drawFootbridge } from '../buildings/bridges';
 import { drawDeer } from '../elements/animals';
 import {
+  drawBoulder,
   drawField,
   drawForeground,
   drawHills,
@@ -8,16 +10,16 @@ import {
   drawTrail,
 } from '../elements/ground';
 import { drawPerson } from '../elements/people';
-import { drawCabin, drawCampfire, drawTent } from '../elements/props';
-import { drawMist, drawSky, drawSunRays } from '../elements/sky';
+import { drawCabin, drawCampfire, drawLookoutTower, drawTent } from '../elements/props';
+import { drawBirds, drawMist, drawSky, drawSunRays } from '../elements/sky';
 import { drawCrown, getFoliageTones } from '../elements/trees';
-import { drawLocalShrub, drawLocalTree } from '../elements/vegetation';
+import { drawFramingTrees, drawLocalShrub, drawLocalTree, drawReeds } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
 import { mixColor } from '../engine/color';
 import { createRange } from '../engine/math';
 
 /** Draws wooded ridges and a clearing at y = 620 with trees behind it. */
-export function drawClearing(canvas: Canvas): void {
+function drawClearing(canvas: Canvas): void {
   drawSky(canvas, 440, { sunY: canvas.getRandom(200, 250) });
   if (canvas.landscape === 'alpine') drawMountains(canvas, 460, 290);
   else drawHills(canvas, 450, 100);
@@ -36,16 +38,16 @@ export function drawClearing(canvas: Canvas): void {
   drawField(canvas, { y: 615, amplitude: 10, depth: 0.5 });
 }
 
-export function drawClearingFrame(canvas: Canvas): void {
+function drawClearingFrame(canvas: Canvas): void {
   drawLocalTree(canvas, canvas.getRandom(20, 70), 830, canvas.getRandom(560, 680), 0.28);
   drawLocalTree(canvas, canvas.getRandom(1020, 1080), 850, canvas.getRandom(520, 700), 0.32);
   drawForeground(canvas);
 }
 
-export const drawForestCabin: Scene = (canvas) => {
+const drawClearingLayout: Scene = (canvas) => {
   const x = canvas.getRandom(520, 620);
   drawClearing(canvas);
-  if (canvas.pickVariant(['cabin', 'cabin', 'camp']) === 'camp' && !canvas.palette.isWinter) {
+  if (canvas.pickVariant(['cabin', 'camp', 'cabin']) === 'camp' && !canvas.palette.isWinter) {
     drawTent(canvas, { x: x - 70, y: 640, scale: 1.4 });
     drawCampfire(canvas, { x: x + 130, y: 665, scale: 0.75 });
     drawPerson(canvas, { x: x + 220, y: 672, height: 150, pose: 'sitting', isMirrored: true });
@@ -56,6 +58,44 @@ export const drawForestCabin: Scene = (canvas) => {
   for (const shrubX of [230, 880]) drawLocalShrub(canvas, shrubX, 665, canvas.getRandom(60, 85));
   drawSunRays(canvas, 0.3);
   drawClearingFrame(canvas);
+};
+
+const drawLookoutLayout: Scene = (canvas) => {
+  drawSky(canvas, 440);
+  drawHills(canvas, 440, 90);
+  for (const layer of createRange(5)) {
+    if (layer === 3) drawLookoutTower(canvas, { x: canvas.getRandom(400, 480), y: 790, scale: 1.4 });
+    drawRidge(canvas, {
+      y: 460 + layer ** 1.3 * 66,
+      depth: 0.22 + layer * 0.14,
+      treeHeight: 40 + layer * 30,
+      slope: layer % 2 ? 0.1 : -0.1,
+    });
+    if (layer < 3) drawMist(canvas, 510 + layer * 76, 46, 0.55);
+  }
+  drawBirds(canvas, 700, 350);
+  drawSunRays(canvas, 0.3);
+};
+
+const drawStreamLayout: Scene = (canvas) => {
+  drawClearing(canvas);
+  drawFootbridge(canvas, 560, 650);
+  for (const x of [380, 740]) drawBoulder(canvas, x, 650, 80);
+  for (const x of [80, 250, 870, 1020]) drawLocalShrub(canvas, x, 640, canvas.getRandom(64, 90));
+  drawSunRays(canvas, 0.3);
+  canvas.startWater(650);
+  drawFramingTrees(canvas);
+  drawReeds(canvas);
+};
+
+export const drawForestCabin: Scene = (canvas) => {
+  const drawLayout = canvas.pickVariant([
+    drawClearingLayout,
+    drawLookoutLayout,
+    drawClearingLayout,
+    drawStreamLayout,
+  ]);
+  (canvas.palette.isWinter ? drawClearingLayout : drawLayout)(canvas);
 };
 
 type DrawStem = (canvas: Canvas, x: number, baseY: number, depth: number) => void;

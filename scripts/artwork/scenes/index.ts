@@ -1,21 +1,19 @@
 import type { Scene } from '../engine/canvas';
 import type { Composition } from '../types';
-import { drawBeach, drawCliffs, drawHarbor } from './coasts';
+import { drawAtelier } from './ateliers';
+import { drawBeach } from './beaches';
+import { drawCanyon } from './canyons';
+import { drawCliffs, drawHarbor } from './coasts';
 import { drawLandscapePainter, drawTerraces, drawVillage } from './countryside';
 import { drawDunes, drawSavanna } from './drylands';
 import { drawBambooGrove, drawForestCabin, drawForestTrail } from './forests';
-import {
-  drawKarst,
-  drawLakeTown,
-  drawLowlandLake,
-  drawMountainLake,
-  drawRapids,
-  drawWaterfall,
-} from './lakes';
-import { drawCanyon, drawCrags, drawHighlands, drawPeaks, drawRailway, drawVolcano } from './mountains';
+import { drawKarst, drawLakeTown, drawLowlandLake, drawMountainLake } from './lakes';
+import { drawCrags, drawHighlands, drawPeaks, drawRailway, drawVolcano } from './mountains';
 import { drawFairground, drawGarden, drawMeadow } from './parks';
+import { drawRapids, drawWaterfall } from './rivers';
 import { drawSkyline } from './skyline';
-import { drawAtelier, drawHillTown, drawRiverTown, drawSquare } from './towns';
+import { drawSquare } from './streets';
+import { drawHillTown, drawRiverTown } from './towns';
 
 export const SCENES: Record<Composition, Scene> = {
   atelier: drawAtelier,

@@ -1,5 +1,5 @@
-import { drawArches, drawRopeBridge } from '../buildings/bridges';
-import { drawBalloon, drawCableCar, drawParaglider } from '../elements/aircraft';
+import { drawArches } from '../buildings/bridges';
+import { drawCableCar, drawParaglider } from '../elements/aircraft';
 import {
   drawBackdrop,
   drawBoulder,
@@ -8,7 +8,6 @@ import {
   drawHills,
   drawMountains,
   drawRidge,
-  drawTrail,
 } from '../elements/ground';
 import { drawPerson } from '../elements/people';
 import { drawCabin, drawTent } from '../elements/props';
@@ -75,7 +74,7 @@ const drawHutLayout: Scene = (canvas) => {
   drawPerson(canvas, { x: 530, y: getY(530) + 14, height: 80, pose: 'hiking', isMirrored: true });
 };
 
-const drawOverlookLayout: Scene = (canvas) => {
+export const drawOverlookLayout: Scene = (canvas) => {
   const { isWinter, rock } = canvas.palette;
   drawTerrain(canvas, {
     landform: 'cliff',
@@ -100,7 +99,7 @@ const drawOverlookLayout: Scene = (canvas) => {
     coatColor: '#d03f74',
   });
   drawLocalShrub(canvas, 50, 616, 70, 0.15);
-  drawParaglider(canvas, { x: 720, y: 235, scale: 0.8 });
+  if (canvas.getRandom() < 0.5) drawParaglider(canvas, { x: 720, y: 235, scale: 0.8 });
 };
 
 const drawCableCarLayout: Scene = (canvas) => {
@@ -223,90 +222,3 @@ export function drawViaductView(canvas: Canvas, drawVehicle: () => void): void {
 
 export const drawRailway: Scene = (canvas) =>
   drawViaductView(canvas, () => drawTrain(canvas, { x: 700, y: 560, scale: 1.55 }, 5));
-
-export function drawMesas(canvas: Canvas): void {
-  drawSky(canvas, 520);
-  drawRidge(canvas, { y: 500, amplitude: 8, depth: 0.02 });
-  drawTerrain(canvas, {
-    landform: 'mesa',
-    baseY: 510,
-    tilt: 0.06,
-    peaks: createPeakRow(canvas, 3, 160, 250),
-    haze: 0.55,
-    fogHeight: 80,
-  });
-  drawRidge(canvas, { y: 545, amplitude: 10, depth: 0.1 });
-  const x = canvas.getRandom(380, 560);
-  const peaks = [
-    { x, height: canvas.getRandom(300, 350), radius: canvas.getRandom(230, 320) },
-    { x: x - canvas.getRandom(150, 240), offsetZ: -20, height: 290, radius: 120 },
-    { x: x + canvas.getRandom(200, 330), height: canvas.getRandom(170, 260), radius: 170 },
-  ];
-  drawTerrain(canvas, {
-    landform: 'mesa',
-    baseY: 580,
-    tilt: 0.1,
-    peaks,
-    haze: 0.12,
-    fogHeight: 100,
-    fogColor: canvas.getDepthColor(0.12),
-  });
-  drawRidge(canvas, {
-    y: 605,
-    amplitude: 12,
-    colors: [canvas.getDepthColor(0.18), canvas.getDepthColor(0.6)],
-    fadeHeight: 380,
-  });
-  for (const index of createRange(22))
-    drawLocalShrub(canvas, canvas.getRandom(0, 1080), 616 + index * 7, 12 + index * 1.3);
-}
-
-export const drawCanyonCrossing: Scene = (canvas) => {
-  drawMesas(canvas);
-  drawTrail(canvas, { x: 540, topY: 615, color: '#6cccc8', endHalfWidth: 90, sway: 100 });
-  const rock = {
-    lit: mixColor(canvas.palette.rock.lit, canvas.getDepthColor(0.5), 0.45),
-    shaded: canvas.getDepthColor(0.68),
-  };
-  const peaks = [
-    { x: 10, height: 440, radius: 600 },
-    { x: 1070, height: 440, radius: 600 },
-  ];
-  drawTerrain(canvas, {
-    landform: 'mesa',
-    baseY: 990,
-    peaks,
-    rock,
-    fogHeight: 260,
-    fogColor: canvas.getDepthColor(0.7),
-  });
-  drawRopeBridge(canvas, 150, 930, 552);
-  drawParaglider(canvas, { x: 850, y: 225, scale: 1 });
-};
-
-const drawCanyonFloor: Scene = (canvas) => {
-  drawMesas(canvas);
-  const [x, y] = drawTrail(canvas, { x: 640, topY: 615, color: '#ffe4b8' })(0.16);
-  drawPerson(canvas, {
-    x,
-    y,
-    height: 140,
-    pose: 'hiking',
-    hasHat: true,
-    coatColor: '#1c94a4',
-    isMirrored: true,
-  });
-  drawBalloon(canvas, { x: 760, y: 310, scale: 0.9 }, '#e0507c');
-  drawBalloon(canvas, { x: 930, y: 410, scale: 0.42 }, '#3185fc');
-  drawForeground(canvas);
-};
-
-const drawCanyonOverlook: Scene = (canvas) => {
-  drawMesas(canvas);
-  drawTrail(canvas, { x: 700, topY: 615, color: '#6cccc8', endHalfWidth: 90 });
-  drawOverlookLayout(canvas);
-  drawForeground(canvas, 870);
-};
-
-export const drawCanyon: Scene = (canvas) =>
-  canvas.pickVariant([drawCanyonFloor, drawCanyonCrossing, drawCanyonOverlook])(canvas);

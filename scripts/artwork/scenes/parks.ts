@@ -1,3 +1,4 @@
+import { drawFootbridge } from '../buildings/bridges';
 import { drawTownLandmark } from '../buildings/town';
 import { drawBalloon, drawKite } from '../elements/aircraft';
 import {
@@ -8,7 +9,7 @@ import {
   drawRidge,
   drawTrail,
 } from '../elements/ground';
-import { drawFamily, drawPerson } from '../elements/people';
+import { drawFamily } from '../elements/people';
 import { drawGarland } from '../elements/props';
 import { drawCircusTent, drawFerrisWheel } from '../elements/rides';
 import { drawBirds, drawSky } from '../elements/sky';
@@ -87,18 +88,6 @@ export const drawFairground: Scene = (canvas) => {
   drawFamily(canvas, 620, 700, 120);
   drawForeground(canvas);
 };
-
-function drawFootbridge(canvas: Canvas, x: number, y: number): void {
-  const color = canvas.architecture === 'eastAsian' ? '#d8442c' : '#fff4e0';
-  canvas.drawGroup({ x, y }, () => {
-    drawPerson(canvas, { x: 10, y: -48, height: 96, hasDress: true, hasHat: true });
-    const posts = createRange(9).map(
-      (index) => `M${(index - 4) * 38} ${-48 * (1 - ((index - 4) / 4.2) ** 2)}v-38`,
-    );
-    canvas.drawLine('M-160 0Q0 -96 160 0', color, 13, 0.2);
-    canvas.drawLine(`M-160 -32Q0 -128 160 -32${posts.join('')}`, color, 5);
-  });
-}
 
 export const drawGarden: Scene = (canvas) => {
   const waterY = 630;

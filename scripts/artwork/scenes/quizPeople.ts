@@ -1,14 +1,14 @@
-import { drawLocalHouse, drawRuralLandmark } from '../buildings/town';
 import { drawField, drawForeground, drawHills, drawRidge } from '../elements/ground';
 import { drawFamily, drawPerson } from '../elements/people';
-import { drawCampfire, drawGarland, drawStreetLamp, drawTent } from '../elements/props';
+import { drawCampfire, drawGarland, drawTent } from '../elements/props';
 import { drawBirds, drawMist, drawSky } from '../elements/sky';
 import { createPeakRow, drawTerrain } from '../elements/terrain';
 import { drawPalm, getFoliageTones } from '../elements/trees';
-import { drawLocalShrub, drawLocalTree } from '../elements/vegetation';
+import { drawLocalTree } from '../elements/vegetation';
 import type { Scene } from '../engine/canvas';
 import { createRange } from '../engine/math';
-import { drawBeachVegetation, drawOpenSea, drawShore } from './coasts';
+import { drawBeachVegetation, drawShore } from './beaches';
+import { drawOpenSea } from './coasts';
 import { drawMountainShore } from './lakes';
 import { drawPeakView } from './mountains';
 import { drawParkland } from './parks';
@@ -78,29 +78,6 @@ export const drawHammock: Scene = (canvas) => {
   );
   canvas.drawShape('M270 500Q540 640 820 505Q540 790 270 500Z', '#e0507c');
   canvas.drawLine('M290 516Q540 690 800 520M300 528Q540 736 790 532', '#fff4e0', 7);
-};
-
-export const drawVillageLane: Scene = (canvas) => {
-  drawSky(canvas, 500, { sunX: 720, sunY: 200 });
-  drawHills(canvas, 520, 110);
-  drawField(canvas, { y: 520, amplitude: 6 });
-  drawRuralLandmark(canvas, { x: 520, y: 525, scale: 1.2 });
-  canvas.drawPath(
-    'M490 528H590Q760 680 1040 972H40Q340 680 490 528Z',
-    canvas.createRamp([canvas.tintColor('#fcecc8'), canvas.tintColor('#d8b088', 0.4)], 528, 972),
-  );
-  for (const [x, y, scale] of [
-    [760, 570, 2.2],
-    [330, 570, 2.2],
-    [1000, 680, 4],
-    [130, 680, 4],
-  ] as const) {
-    drawLocalTree(canvas, x, y - 20, scale * 120);
-    drawLocalHouse(canvas, { x, y, scale }, { floorCount: 2, width: 58 });
-    drawLocalShrub(canvas, x + Math.sign(540 - x) * scale * 26, y + 16, scale * 20);
-  }
-  drawStreetLamp(canvas, { x: 720, y: 660, scale: 1.4 });
-  drawPerson(canvas, { x: 530, y: 700, height: 270, hasDress: true, hasHat: true, coatColor: '#d03f74' });
 };
 
 export const drawSummit: Scene = (canvas) => {

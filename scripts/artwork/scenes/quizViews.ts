@@ -9,10 +9,11 @@ import { createPeakRow, drawTerrain } from '../elements/terrain';
 import { drawLocalTree, drawReeds } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
 import { createRange } from '../engine/math';
+import { drawMesas } from './canyons';
 import { drawOpenSea } from './coasts';
 import { drawFlowerLandscape } from './countryside';
 import { drawLowlandShore, drawMountainShore } from './lakes';
-import { drawMesas, drawViaductView } from './mountains';
+import { drawViaductView } from './mountains';
 import { drawParkland } from './parks';
 import { drawSquareBackdrop } from './towns';
 

@@ -128,5 +128,9 @@ const drawParkSkyline: Scene = (canvas) => {
   drawForeground(canvas);
 };
 
-export const drawSkyline: Scene = (canvas) =>
-  canvas.pickVariant([drawOldQuarterSkyline, drawBridgeSkyline, drawParkSkyline])(canvas);
+export const drawSkyline: Scene = (canvas) => {
+  // The high-rise cities of Latin America in the catalog are inland.
+  if (canvas.architecture === 'colonial') return drawParkSkyline(canvas);
+  const layouts = [drawOldQuarterSkyline, drawBridgeSkyline];
+  canvas.pickVariant(canvas.architecture === 'newWorld' ? [...layouts, drawParkSkyline] : layouts)(canvas);
+};

@@ -1,9 +1,15 @@
 import { drawStoneBridge } from '../buildings/bridges';
 import { getBuildingStyle } from '../buildings/styles';
-import { AWNING_COLORS, drawHouseRow, drawLocalHouse, drawTownLandmark } from '../buildings/town';
+import {
+  AWNING_COLORS,
+  drawCitadel,
+  drawHouseRow,
+  drawLocalHouse,
+  drawTownLandmark,
+} from '../buildings/town';
 import { drawFerry, drawRowboat } from '../elements/boats';
 import { drawBackdrop, drawField, drawForeground, drawRidge, drawTrail } from '../elements/ground';
-import { drawPainter, drawPerson } from '../elements/people';
+import { drawPerson } from '../elements/people';
 import { drawCafeTable, drawGarland, drawMarketStall, drawStreetLamp } from '../elements/props';
 import { drawBirds, drawSky } from '../elements/sky';
 import { drawFramingTrees, drawLocalShrub, drawLocalTree } from '../elements/vegetation';
@@ -11,7 +17,13 @@ import type { Canvas, Scene } from '../engine/canvas';
 import { computeBell, createRange, getCyclicItem } from '../engine/math';
 
 /** Draws rows of houses that climb from `baseY` to a landmark on a hill at `hillX`. */
-function drawHillside(canvas: Canvas, hillX: number, baseY: number, halfWidth: number): void {
+export function drawHillside(
+  canvas: Canvas,
+  hillX: number,
+  baseY: number,
+  halfWidth: number,
+  drawLandmark = drawTownLandmark,
+): void {
   drawRidge(canvas, {
     y: baseY,
     depth: 0.3,
@@ -19,7 +31,7 @@ function drawHillside(canvas: Canvas, hillX: number, baseY: number, halfWidth: n
     treeHeight: 30,
     hill: { x: hillX, radius: 360, height: 165 },
   });
-  canvas.drawHazy(0.08, () => drawTownLandmark(canvas, { x: hillX, y: baseY - 150, scale: 1.12 }));
+  canvas.drawHazy(0.08, () => drawLandmark(canvas, { x: hillX, y: baseY - 150, scale: 1.12 }));
   for (const row of createRange(3)) {
     const getY = (x: number) => baseY - 26 + row * 16 - (70 - row * 35) * computeBell(x, hillX, 340);
     const reach = halfWidth + row * 60;
@@ -74,7 +86,7 @@ export const drawHillTown: Scene = (canvas) => {
   drawSky(canvas, 540, { sunX: 900 });
   drawBackdrop(canvas, 570);
   drawField(canvas, { y: 590, depth: 0.2 });
-  drawHillside(canvas, hillX, 630, canvas.pickVariant([300, 680]));
+  drawHillside(canvas, hillX, 630, canvas.pickVariant([300, 680]), drawCitadel);
   const { getY } = drawField(canvas, { y: 650, amplitude: 8 });
   drawTrail(canvas, { x: hillX, topY: 652, color: '#fcecc8' });
   for (const x of [130, 230, 880, 1000])
@@ -84,6 +96,24 @@ export const drawHillTown: Scene = (canvas) => {
   if (canvas.pickVariant([true, false, false])) drawFramingTrees(canvas);
 };
 
+export function drawPaving(canvas: Canvas, topY: number): void {
+  const pavingColors = canvas.palette.isWinter
+    ? ['#ffffff', '#b0c4ea']
+    : [canvas.tintColor('#f4d8b4'), canvas.tintColor('#c09080', 0.55)];
+  canvas.drawRect(0, topY, 1080, 972 - topY, canvas.createRamp(pavingColors, topY, 972));
+  for (const index of createRange(170)) {
+    const distance = Math.floor(canvas.getRandom(2, 18)) ** 2 * 1.15;
+    canvas.drawEllipse(
+      canvas.getRandom(0, 1080),
+      topY + 30 + distance,
+      9 + distance * 0.09,
+      2 + distance * 0.028,
+      index % 2 ? canvas.palette.shadow : canvas.palette.sun,
+      0.1,
+    );
+  }
+}
+
 /** Draws a paved square at y = 620 between tall house fronts, with a landmark behind it. */
 export function drawSquareBackdrop(canvas: Canvas): void {
   const groundY = 620;
@@ -91,21 +121,7 @@ export function drawSquareBackdrop(canvas: Canvas): void {
   drawSky(canvas, 540, { sunX: 760, sunY: 230 });
   drawHouseRow(canvas, { getY: () => groundY - 34, scale: 1.15, haze: 0.36, treeProbability: 0.3 });
   canvas.drawHazy(0.1, () => drawTownLandmark(canvas, { x: 540, y: groundY - 34, scale: 1.6 }));
-  const pavingColors = canvas.palette.isWinter
-    ? ['#ffffff', '#b0c4ea']
-    : [canvas.tintColor('#f4d8b4'), canvas.tintColor('#c09080', 0.55)];
-  canvas.drawRect(0, groundY - 30, 1080, 400, canvas.createRamp(pavingColors, groundY - 30, 972));
-  for (const index of createRange(170)) {
-    const distance = Math.floor(canvas.getRandom(2, 18)) ** 2 * 1.15;
-    canvas.drawEllipse(
-      canvas.getRandom(0, 1080),
-      groundY + distance,
-      9 + distance * 0.09,
-      2 + distance * 0.028,
-      index % 2 ? canvas.palette.shadow : canvas.palette.sun,
-      0.1,
-    );
-  }
+  drawPaving(canvas, groundY - 30);
   for (const [x, scale] of [
     [835, 2],
     [270, 2],
@@ -150,35 +166,4 @@ export const drawMarketSquare: Scene = (canvas) => {
   });
   drawPerson(canvas, { x: 440, y: 720, height: 160, hasDress: true, hasHat: true });
   drawPerson(canvas, { x: 670, y: 715, height: 165, pose: 'reaching' });
-};
-
-export const drawSquare: Scene = (canvas) =>
-  (canvas.palette.isWinter ? drawMarketSquare : canvas.pickVariant([drawCafeSquare, drawMarketSquare]))(
-    canvas,
-  );
-
-/** Draws a painter on a terrace that overlooks a town. */
-export const drawAtelier: Scene = (canvas) => {
-  drawSky(canvas, 520, { sunX: 900 });
-  drawBackdrop(canvas, 540);
-  drawHillside(canvas, canvas.getRandom(640, 720), 620, 740);
-  canvas.drawRect(
-    0,
-    690,
-    1080,
-    282,
-    canvas.createRamp([canvas.tintColor('#ecc8a8'), canvas.tintColor('#b88878', 0.6)], 690, 972),
-  );
-  canvas.drawRect(0, 626, 1080, 66, canvas.getDepthColor(0.6));
-  for (const index of createRange(30))
-    canvas.drawShape(
-      `M${index * 37} 632h14q-3 12 3 30q2 14 -3 26h-14q-5 -12 -3 -26q6 -18 3 -30Z`,
-      '#f8e4c8',
-      0.1,
-    );
-  canvas.drawLine('M0 628H1080M0 690H1080', '#fcecd4', 13);
-  drawLocalTree(canvas, 20, 760, 520, 0.1);
-  drawPainter(canvas, canvas.getRandom(310, 370), 730, 1.5);
-  drawLocalShrub(canvas, 1030, 760, 130, 0.1);
-  drawBirds(canvas, 400, 280);
 };
