@@ -25,7 +25,7 @@ interface LoadedDocument {
   fault?: DocumentFault;
 }
 
-function validateDocument(collectionName: CollectionName, document: unknown): LoadedDocument {
+export function validateDocument(collectionName: CollectionName, document: unknown): LoadedDocument {
   const damagedDocument: LoadedDocument = { value: EMPTY_USER_DATA[collectionName], fault: 'damaged' };
   if (collectionName === 'settings') {
     const result = v.safeParse(settingsSchema, document);
