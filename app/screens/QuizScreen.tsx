@@ -5,8 +5,21 @@ import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/screen/Screen';
 import { QuestionCard } from '../components/quiz/QuestionCard';
 import { QuizProgress } from '../components/quiz/QuizProgress';
+import type { SceneId } from '../constants/artwork';
 import { useQuiz } from '../hooks/useQuiz';
 import type { ScreenProps } from '../navigation/routes';
+import type { QuizQuestionId } from '../types/quiz';
+
+const QUESTION_SCENES: Record<QuizQuestionId, SceneId> = {
+  view: 'village',
+  need: 'lake',
+  pace: 'adventure',
+  crowd: 'oldtown',
+  afternoon: 'creative',
+  company: 'family',
+  evening: 'city',
+  length: 'coast',
+};
 
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const { t } = useTranslation();
@@ -15,7 +28,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const { question, selectedOption, answerQuestion } = quiz;
   return (
     <Screen
-      sceneId="village"
+      sceneId={QUESTION_SCENES[question.id]}
       title={<QuizProgress questionNumber={quiz.questionIndex + 1} questionCount={quiz.questionCount} />}
       headerAction={<Chip role="button" isGlass label={t('quiz.skip')} onPress={() => answerQuestion()} />}
       onBack={quiz.goBack}

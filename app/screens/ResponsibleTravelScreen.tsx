@@ -5,7 +5,7 @@ import { Card } from '../components/common/Card';
 import { Divider } from '../components/common/Divider';
 import { Screen } from '../components/common/screen/Screen';
 import { SectionTitle } from '../components/common/SectionTitle';
-import { ChipGroup } from '../components/companion/ChipGroup';
+import { ChipGroup } from '../components/common/ChipGroup';
 import { FeaturedTip } from '../components/companion/FeaturedTip';
 import { TipRow } from '../components/companion/TipRow';
 import { REMINDER_CATEGORY_STYLES } from '../components/companion/topicStyles';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRANSIT_CARDS, type TransitCardId } from '../catalog/guides';
 import { Screen } from '../components/common/screen/Screen';
-import { ChipGroup } from '../components/companion/ChipGroup';
+import { ChipGroup } from '../components/common/ChipGroup';
 import { TransitTips } from '../components/companion/TransitTips';
 
 export function TransitPrepScreen() {

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
+import { RingChart } from './RingChart';
 
 interface ProgressRingProps {
   /** 0 to 100. */
@@ -29,28 +29,16 @@ export function ProgressRing({
 }: ProgressRingProps) {
   const { colors } = useTheme();
   const { diameter, strokeWidth, preset } = RING_SIZES[size];
-  const center = diameter / 2;
-  const radius = center - strokeWidth / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+  const arcColor = color ?? (value === 100 ? colors.successFill : colors.progressFill);
+  const arcs = value > 0 ? [{ start: 0, length: value / 100, color: arcColor }] : [];
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={accessibilityLabel}
-      style={[styles.ring, { width: diameter, height: diameter }]}
+    <RingChart
+      diameter={diameter}
+      strokeWidth={strokeWidth}
+      arcs={arcs}
+      hasRoundCaps
+      accessibilityLabel={accessibilityLabel}
     >
-      <Svg width={diameter} height={diameter} style={styles.graphic}>
-        <Circle {...circleProps} stroke={colors.track} />
-        {value > 0 && (
-          <Circle
-            {...circleProps}
-            stroke={color ?? (value === 100 ? colors.successFill : colors.progressFill)}
-            strokeLinecap="round"
-            strokeDasharray={[(circumference * value) / 100, circumference]}
-          />
-        )}
-      </Svg>
       <AppText preset={preset} maxFontSizeMultiplier={1.15}>
         {value}
       </AppText>
@@ -65,12 +53,10 @@ export function ProgressRing({
           {caption}
         </AppText>
       )}
-    </View>
+    </RingChart>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
-  graphic: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   caption: { marginTop: -4, maxWidth: '76%' },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ARCHETYPE_ICONS } from '../../constants/icons';
 import { ARCHETYPE_IDS, type ArchetypeId } from '../../types/catalog';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../common/ChipGroup';
 
 export type ChallengeFilter = ArchetypeId | 'all' | 'attached';
 

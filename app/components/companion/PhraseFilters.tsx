@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PHRASE_CATEGORIES, type PhraseCategory } from '../../catalog/phrasebook';
 import { SearchField } from '../common/SearchField';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../common/ChipGroup';
 import { PHRASE_CATEGORY_STYLES } from './topicStyles';
 
 export interface PhraseFilter {

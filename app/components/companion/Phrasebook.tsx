@@ -14,7 +14,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListScreen } from '../common/screen/ListScreen';
 import { SectionTitle } from '../common/SectionTitle';
 import { Column } from '../common/Stack';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../common/ChipGroup';
 import { CountrySelector } from './CountrySelector';
 import { EmergencyNumbers } from './EmergencyNumbers';
 import { FullScreenPhrase } from './FullScreenPhrase';

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MicroChallenge, MicroChallengeId } from '../../catalog/guides';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { useChallengeChecked } from '../../hooks/useTripGuides';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { CheckMark } from '../common/CheckMark';
-import { PressableScale } from '../common/PressableScale';
+import { Checkbox } from '../common/Checkbox';
 import { ProgressBar } from '../common/ProgressBar';
 
 interface TripChallengesProps {
@@ -21,18 +19,11 @@ function ChallengeRow({ tripId, challengeId }: { tripId: string; challengeId: Mi
   const { t } = useTranslation();
   const [isChecked, setIsChecked] = useChallengeChecked(tripId, challengeId);
   return (
-    <PressableScale
-      role="checkbox"
-      aria-checked={isChecked}
-      hasHaptic
-      onPress={() => setIsChecked(!isChecked)}
-      style={styles.row}
-    >
-      <CheckMark isChecked={isChecked} />
+    <Checkbox isChecked={isChecked} onChange={setIsChecked}>
       <AppText color={isChecked ? 'muted' : 'text'} style={[styles.text, isChecked && styles.checkedText]}>
         {t(`guides.microChallenges.${challengeId}`)}
       </AppText>
-    </PressableScale>
+    </Checkbox>
   );
 }
 
@@ -50,7 +41,6 @@ export function TripChallenges({ tripId, challenges, checkedCount, onEdit }: Tri
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.stack, minHeight: TOUCH_TARGET_SIZE },
   text: { flex: 1 },
   checkedText: { textDecorationLine: 'line-through' },
 });

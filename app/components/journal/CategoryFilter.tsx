@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { JournalCategory } from '../../types/journal';
 import { JOURNAL_CATEGORIES } from '../../types/userData';
-import { Chip } from '../common/Chip';
-import { HorizontalScroll } from '../common/HorizontalScroll';
+import { ChipGroup } from '../common/ChipGroup';
 
 interface CategoryFilterProps {
   /** Null selects every category. */
@@ -12,16 +11,16 @@ interface CategoryFilterProps {
 
 export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterProps) {
   const { t } = useTranslation();
+  const options = [null, ...JOURNAL_CATEGORIES].map((category) => ({
+    value: category,
+    label: category ? t(`journal.categories.${category}`) : t('journal.allCategories'),
+  }));
   return (
-    <HorizontalScroll role="radiogroup" aria-label={t('journal.editor.category')}>
-      {[null, ...JOURNAL_CATEGORIES].map((category) => (
-        <Chip
-          key={category ?? 'all'}
-          label={category ? t(`journal.categories.${category}`) : t('journal.allCategories')}
-          isSelected={category === selectedCategory}
-          onPress={() => onSelect(category)}
-        />
-      ))}
-    </HorizontalScroll>
+    <ChipGroup
+      label={t('journal.editor.category')}
+      options={options}
+      selectedValue={selectedCategory}
+      onSelect={onSelect}
+    />
   );
 }

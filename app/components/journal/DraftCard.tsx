@@ -29,7 +29,7 @@ export function DraftCard({ draft }: { draft: EntryDraft }) {
         <AppText preset="overline" color="warning">
           {savedEntry ? t('journal.unsavedChanges') : t('journal.draft')}
         </AppText>
-        <AppText preset="strong" numberOfLines={1}>
+        <AppText preset="strong" numberOfLines={2}>
           {heading}
         </AppText>
         <AppText preset="caption" color="muted">

@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { useStepChecked } from '../../hooks/useStepChecked';
 import type { TripStep } from '../../types/userData';
+import { Checkbox } from '../common/Checkbox';
 import { CheckMark } from '../common/CheckMark';
-import { PressableScale } from '../common/PressableScale';
+import { Column } from '../common/Stack';
 import { StepRow } from './StepRow';
 
 interface CheckableStepProps {
@@ -25,25 +24,17 @@ export const CheckableStep = memo(function CheckableStep({
 }: CheckableStepProps) {
   const [isChecked, setIsChecked] = useStepChecked(tripId, step);
   return (
-    <PressableScale
-      role="checkbox"
-      aria-checked={isChecked}
-      hasHaptic
-      onPress={() => setIsChecked(!isChecked)}
-      style={styles.step}
-    >
-      <StepRow
-        scenarioId={scenarioId}
-        step={step}
-        isLast={isLast}
-        isChecked={isChecked}
-        isCompact={isCompact}
-        leading={<CheckMark isChecked={isChecked} />}
-      />
-    </PressableScale>
+    <Checkbox isChecked={isChecked} onChange={setIsChecked} isMarkHidden>
+      <Column isFlexible>
+        <StepRow
+          scenarioId={scenarioId}
+          step={step}
+          isLast={isLast}
+          isChecked={isChecked}
+          isCompact={isCompact}
+          leading={<CheckMark isChecked={isChecked} />}
+        />
+      </Column>
+    </Checkbox>
   );
-});
-
-const styles = StyleSheet.create({
-  step: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { POINT_CATEGORY_ICONS } from '../../constants/icons';
 import { getPointChoices, type PointChoice, type StepSlot } from '../../domain/trips/pointChoices';
 import { usePlanEditing } from '../../hooks/usePlanEditing';
+import { usePointNames } from '../../hooks/usePointNames';
 import type { PointOfInterest } from '../../types/catalog';
 import type { Trip } from '../../types/userData';
 import { Card } from '../common/Card';
@@ -20,6 +21,7 @@ interface PointPickerSheetProps {
 export function PointPickerSheet({ trip, points, slot, onClose }: PointPickerSheetProps) {
   const { t } = useTranslation();
   const { savePoint } = usePlanEditing(trip);
+  const getPointNames = usePointNames(trip.scenarioId);
   const { indoor, outdoor } = getPointChoices(points, trip.steps, slot);
   const isSwap = trip.steps.some((step) => step.id === slot.id);
 
@@ -38,7 +40,7 @@ export function PointPickerSheet({ trip, points, slot, onClose }: PointPickerShe
         key={point.name}
         icon={POINT_CATEGORY_ICONS[point.category]}
         tone={point.tags.includes('indoor') ? 'link' : 'success'}
-        title={point.name}
+        title={getPointNames(point).heading}
         subtitle={`${t(`planning.places.durations.${point.duration}`)} · ${paceText}`}
         onPress={() => selectPoint(point)}
       />

@@ -4,7 +4,7 @@ import { TIMES_OF_DAY } from '../../types/plan';
 import { MAX_LENGTHS, type Trip, type TripStep } from '../../types/userData';
 import { Dialog } from '../common/Dialog';
 import { TextField } from '../common/TextField';
-import { ChipGroup } from './ChipGroup';
+import { ChipField } from './ChipField';
 
 interface StepDialogProps {
   trip: Trip;
@@ -46,14 +46,14 @@ export function StepDialog({ trip, day, step, onClose }: StepDialogProps) {
         lengthLimit={MAX_LENGTHS.stepNote}
         multiline
       />
-      <ChipGroup
+      <ChipField
         label={t('planning.stepForm.timeOfDay')}
         options={TIMES_OF_DAY.map((value) => ({ value, label: t(`catalog.timesOfDay.${value}`) }))}
         selectedValue={form.timeOfDay}
         onSelect={(timeOfDay) => changeForm({ timeOfDay })}
       />
       {dayOptions.length > 1 && (
-        <ChipGroup
+        <ChipField
           label={t('planning.stepForm.day')}
           options={dayOptions}
           selectedValue={form.day}

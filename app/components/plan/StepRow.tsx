@@ -62,7 +62,7 @@ export function StepRow({ scenarioId, step, isLast, leading, isChecked, isCompac
           </AppText>
         </Row>
         {alternateName && !isCompact && (
-          <AppText preset="caption" color="link">
+          <AppText preset="caption" color="link" style={styles.alternateName}>
             {alternateName}
           </AppText>
         )}
@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
   headingRow: { alignItems: 'flex-start' },
   heading: { flex: 1 },
   checked: { textDecorationLine: 'line-through' },
+  // A name in a right-to-left script still starts under its heading.
+  alternateName: { alignSelf: 'flex-start' },
   time: { paddingTop: 2 },
   description: { fontSize: 13, lineHeight: 18 },
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getBalance, getChartSegments, type CurrencyTotal } from '../../domain/preparation/budget';
 import { useAmountText } from '../../hooks/useAmountText';
 import type { BudgetCategory } from '../../types/userData';
 import { AppText } from '../common/AppText';
+import { RingChart } from '../common/RingChart';
 import { getCategoryColors } from './appearance';
 
 interface BudgetDonutProps {
@@ -16,16 +16,9 @@ interface BudgetDonutProps {
 
 const DIAMETER = 132;
 const STROKE_WIDTH = 11;
-const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const SEGMENT_GAP = 2.5;
-const CIRCLE_PROPS = {
-  cx: DIAMETER / 2,
-  cy: DIAMETER / 2,
-  r: RADIUS,
-  strokeWidth: STROKE_WIDTH,
-  fill: 'none',
-};
+/** Fractions of the ring. */
+const SEGMENT_GAP = 0.007;
+const MIN_SEGMENT_LENGTH = 0.003;
 const TEXT_WIDTH = 100;
 const MAX_FONT_SIZE = 26;
 /** The average width of a character of the title font, as a fraction of its size. */
@@ -39,25 +32,18 @@ export function BudgetDonut({ total, tripCategories }: BudgetDonutProps) {
   const amountText = getMoneyText(balance.amount, total.currency);
   const caption = t(`preparation.budget.balance.${balance.kind}`);
   const fontSize = Math.min(MAX_FONT_SIZE, TEXT_WIDTH / (amountText.length * CHARACTER_WIDTH_RATIO));
+  const arcs = getChartSegments(total).map(({ category, start, length }) => ({
+    start,
+    length: Math.max(MIN_SEGMENT_LENGTH, length - SEGMENT_GAP),
+    color: colors[getCategoryColors(tripCategories.indexOf(category)).fill],
+  }));
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(`preparation.budget.balanceLabel.${balance.kind}`, { amount: amountText })}
-      style={styles.donut}
+    <RingChart
+      diameter={DIAMETER}
+      strokeWidth={STROKE_WIDTH}
+      arcs={arcs}
+      accessibilityLabel={t(`preparation.budget.balanceLabel.${balance.kind}`, { amount: amountText })}
     >
-      <Svg width={DIAMETER} height={DIAMETER} style={styles.graphic}>
-        <Circle {...CIRCLE_PROPS} stroke={colors.track} />
-        {getChartSegments(total).map(({ category, start, length }) => (
-          <Circle
-            key={category.id}
-            {...CIRCLE_PROPS}
-            stroke={colors[getCategoryColors(tripCategories.indexOf(category)).fill]}
-            strokeDasharray={[Math.max(1, length * CIRCUMFERENCE - SEGMENT_GAP), CIRCUMFERENCE]}
-            strokeDashoffset={-start * CIRCUMFERENCE}
-          />
-        ))}
-      </Svg>
       <AppText
         preset="title"
         color={balance.kind === 'over' ? 'warning' : 'text'}
@@ -75,12 +61,10 @@ export function BudgetDonut({ total, tripCategories }: BudgetDonutProps) {
       >
         {caption}
       </AppText>
-    </View>
+    </RingChart>
   );
 }
 
 const styles = StyleSheet.create({
-  donut: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
-  graphic: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   caption: { maxWidth: TEXT_WIDTH },
 });

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
+import { SPACING } from '../../constants/layout';
 import { updateItem } from '../../domain/preparation/checklist';
 import { getNameToStore, isValidName } from '../../domain/preparation/forms';
 import { useItemLabel } from '../../hooks/useChecklist';
@@ -10,9 +9,8 @@ import { useDraft } from '../../hooks/useDraft';
 import { useSilentSave } from '../../hooks/useSave';
 import { MAX_LENGTHS, type ChecklistItem } from '../../types/userData';
 import { AppText } from '../common/AppText';
-import { CheckMark } from '../common/CheckMark';
+import { Checkbox } from '../common/Checkbox';
 import { Dialog } from '../common/Dialog';
-import { PressableScale } from '../common/PressableScale';
 import { Column } from '../common/Stack';
 import { TextField } from '../common/TextField';
 
@@ -63,31 +61,18 @@ export function EditItemDialog({ item, onClose }: EditItemDialogProps) {
         error={isSubmitted && !isNameValid ? t('preparation.nameRequired') : undefined}
         onChangeText={(text) => setValue({ name: text, essential })}
       />
-      <PressableScale
-        role="checkbox"
-        aria-checked={essential}
-        hasHaptic
-        onPress={() => setValue({ name, essential: !essential })}
-        style={styles.option}
+      <Checkbox
+        isChecked={essential}
+        onChange={(isChecked) => setValue({ name, essential: isChecked })}
+        style={{ paddingHorizontal: SPACING.xxs }}
       >
-        <CheckMark isChecked={essential} />
         <Column isFlexible>
           <AppText preset="strong">{t('preparation.checklist.essential')}</AppText>
           <AppText preset="caption" color="muted">
             {t('preparation.checklist.essentialHint')}
           </AppText>
         </Column>
-      </PressableScale>
+      </Checkbox>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.stack,
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: SPACING.xxs,
-  },
-});

@@ -5,8 +5,7 @@ import { useItemChecked, useItemLabel } from '../../hooks/useChecklist';
 import type { ChecklistItem } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { CheckMark } from '../common/CheckMark';
-import { PressableScale } from '../common/PressableScale';
+import { Checkbox } from '../common/Checkbox';
 import { Row } from '../common/Stack';
 import { PART_APPEARANCES } from './appearance';
 
@@ -21,14 +20,7 @@ export function ItemCheckbox({ item, badge }: ItemCheckboxProps) {
   const getLabel = useItemLabel();
   const [isChecked, setIsChecked] = useItemChecked(item);
   return (
-    <PressableScale
-      role="checkbox"
-      aria-checked={isChecked}
-      hasHaptic
-      onPress={() => setIsChecked(!isChecked)}
-      style={styles.checkbox}
-    >
-      <CheckMark isChecked={isChecked} />
+    <Checkbox isChecked={isChecked} onChange={setIsChecked} style={styles.checkbox}>
       <Row isFlexible isWrapping gap={2} style={styles.content}>
         <AppText
           color={isChecked ? 'muted' : 'text'}
@@ -43,20 +35,12 @@ export function ItemCheckbox({ item, badge }: ItemCheckboxProps) {
           <Badge tone="warning" label={t('preparation.checklist.essential')} />
         )}
       </Row>
-    </PressableScale>
+    </Checkbox>
   );
 }
 
 const styles = StyleSheet.create({
-  checkbox: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.stack,
-    minHeight: 50,
-    paddingVertical: SPACING.sm,
-  },
+  checkbox: { flexGrow: 1, flexShrink: 1, minHeight: 50, paddingVertical: SPACING.sm },
   content: { justifyContent: 'space-between', columnGap: SPACING.xs },
   label: { maxWidth: '100%', fontSize: 15 },
   checkedLabel: { textDecorationLine: 'line-through' },

@@ -24,7 +24,7 @@ function PreparationCards({ trip, onSetStartDate }: { trip: Trip; onSetStartDate
   return (
     <Column gap={SPACING.stack}>
       <ReadinessCard trip={trip} points={audit.points} />
-      <NextActionCard audit={audit} onOpenPart={openPart} />
+      {trip.status !== 'Completed' && <NextActionCard audit={audit} onOpenPart={openPart} />}
       <PreparationTiles tripId={trip.id} audit={audit} />
     </Column>
   );

@@ -1,19 +1,20 @@
 import type { IconName } from '../../constants/icons';
-import { Chip } from '../common/Chip';
-import { HorizontalScroll } from '../common/HorizontalScroll';
-import { Row } from '../common/Stack';
+import { SPACING } from '../../constants/layout';
+import { Chip } from './Chip';
+import { HorizontalScroll } from './HorizontalScroll';
+import { Row } from './Stack';
 
-interface ChipGroupProps<Value> {
+export interface ChipGroupProps<Value> {
   label: string;
   options: { value: Value; label: string; icon?: IconName }[];
   selectedValue: Value;
-  /** Keeps every chip in view, for a group whose selection may start at any index. */
+  /** Wraps the chips into full rows that keep every one in view, instead of scrolling sideways. */
   isWrapping?: boolean;
   onSelect: (value: Value) => void;
 }
 
-/** A single choice, as a row of chips that scrolls sideways. */
-export function ChipGroup<Value extends string | null>({
+/** A single choice among chips. */
+export function ChipGroup<Value extends string | number | null>({
   label,
   options,
   selectedValue,
@@ -27,10 +28,11 @@ export function ChipGroup<Value extends string | null>({
       icon={option.icon}
       isSelected={option.value === selectedValue}
       onPress={() => onSelect(option.value)}
+      style={isWrapping && { flexGrow: 1, minWidth: '22%', paddingHorizontal: SPACING.sm }}
     />
   ));
   return isWrapping ? (
-    <Row isWrapping role="radiogroup" aria-label={label}>
+    <Row isWrapping role="radiogroup" aria-label={label} gap={SPACING.xs}>
       {chips}
     </Row>
   ) : (
