@@ -100,7 +100,7 @@ export const OVERLAY_COLORS = {
   highlight: 'rgba(255, 255, 255, 0.18)',
   heart: '#FF7FAA',
   nightSky: '#0A1030',
-  toast: '#23243F',
+  toast: '#2E3056',
   toastAction: '#FFB3CF',
 };
 

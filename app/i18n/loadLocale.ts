@@ -6,7 +6,7 @@ const LOCALE_LOADERS: Record<Language, () => Locale> = {
   en: () => require('./locales/en'),
   es: () => require('./locales/en'),
   fr: () => require('./locales/en'),
-  de: () => require('./locales/en'),
+  de: () => require('./locales/de'),
   it: () => require('./locales/en'),
   pt: () => require('./locales/en'),
   pl: () => require('./locales/en'),

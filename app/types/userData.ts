@@ -30,9 +30,14 @@ export const MAX_LENGTHS = {
 /** 999,999,999.99 in hundredths. */
 export const MAX_AMOUNT = 99_999_999_999;
 
+/** isoDate checks only the form, and accepts 2027-02-31. */
+function isExistingDay(calendarDate: string): boolean {
+  return new Date(`${calendarDate}T00:00:00Z`).getUTCDate() === Number(calendarDate.slice(-2));
+}
+
 const idSchema = v.pipe(v.string(), v.nonEmpty());
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-const calendarDateSchema = v.pipe(v.string(), v.isoDate());
+const calendarDateSchema = v.pipe(v.string(), v.isoDate(), v.check(isExistingDay));
 const amountSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_AMOUNT));
 const archetypeIdSchema = v.picklist(ARCHETYPE_IDS);
 const createTextSchema = (maxLength: number) => v.pipe(v.string(), v.maxLength(maxLength));

@@ -19,7 +19,7 @@ interface ActionCardProps {
   onPress: () => void;
 }
 
-const RING_RADII = [30, 44, 58, 72];
+const RING_RADII = [26, 38, 50];
 
 export function ActionCard({
   icon,
@@ -34,7 +34,7 @@ export function ActionCard({
       <GradientFill name={gradient} borderRadius={RADII.button} />
       <Svg width={100} height={100} style={styles.rings} aria-hidden>
         {RING_RADII.map((radius) => (
-          <Circle key={radius} cx={86} cy={66} r={radius} stroke={OVERLAY_COLORS.highlight} fill="none" />
+          <Circle key={radius} cx={94} cy={66} r={radius} stroke={OVERLAY_COLORS.highlight} fill="none" />
         ))}
       </Svg>
       <IconTile icon={icon} size={44} fillColor={OVERLAY_COLORS.highlight} />

@@ -9,14 +9,17 @@ interface ArtworkProps {
   source: number;
   /** Defaults to filling the parent. */
   style?: StyleProp<ImageStyle>;
+  /** The duration of the cross-fade when `source` changes. */
+  transitionMs?: number;
 }
 
 /** A decorative bundled picture, cropped to cover its box. */
-export function Artwork({ source, style = StyleSheet.absoluteFill }: ArtworkProps) {
+export function Artwork({ source, style = StyleSheet.absoluteFill, transitionMs }: ArtworkProps) {
   return (
     <Image
       source={source}
       contentFit="cover"
+      transition={transitionMs}
       cachePolicy="memory"
       accessibilityLabel=""
       accessible={false}

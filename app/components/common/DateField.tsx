@@ -56,6 +56,7 @@ export function DateField({
             tone="link"
             title={label}
             subtitle={value ? formatDate(parseCalendarDate(value), 'full') : placeholder}
+            isChevronHidden={Boolean(value && onClear)}
             onPress={togglePicker}
           />
         </Column>

@@ -59,7 +59,7 @@ export function EmptyState({
         </View>
       </View>
       <Column gap={SPACING.xs} style={styles.text}>
-        <AppText preset="heading" role="heading" isCentered>
+        <AppText preset="heading" role="heading" isCentered style={styles.title}>
           {title}
         </AppText>
         <AppText color="muted" isCentered>
@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: GRADIENTS.primary[1],
   },
+  title: { paddingHorizontal: SPACING.gutter },
   text: { alignSelf: 'center', maxWidth: 290, paddingBottom: SPACING.xxs },
 });

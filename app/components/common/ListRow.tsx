@@ -18,11 +18,22 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Makes the row one option of a group, with a radio mark instead of the chevron. */
   isSelected?: boolean;
+  /** For a row that has a button beside it. */
+  isChevronHidden?: boolean;
   onPress: () => void;
 }
 
 /** A row inside a Card or a Sheet. */
-export function ListRow({ title, subtitle, icon, tone, leading, isSelected, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  isSelected,
+  isChevronHidden,
+  onPress,
+}: ListRowProps) {
   const isOption = isSelected !== undefined;
   return (
     <PressableScale
@@ -48,7 +59,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, isSelected, onPr
           color={isSelected ? 'progressFill' : 'outline'}
         />
       ) : (
-        <Icon name="chevron-forward" color="muted" />
+        !isChevronHidden && <Icon name="chevron-forward" color="muted" />
       )}
     </PressableScale>
   );

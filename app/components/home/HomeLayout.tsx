@@ -14,7 +14,8 @@ interface HomeLayoutProps extends PropsWithChildren {
   hasScrim: boolean;
 }
 
-const SUBJECT_BOTTOM_FRACTION = 0.44;
+const SUBJECT_BOTTOM_FRACTION = 0.43;
+const HEADER_HEIGHT = 70;
 const MIN_PICTURE_HEIGHT = 150;
 const SCRIM_FADE_HEIGHT = 70;
 
@@ -23,7 +24,11 @@ export function HomeLayout({ sceneId, header, hasScrim, children }: HomeLayoutPr
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <ScenicBackground sceneId={sceneId} contentTop={height * SUBJECT_BOTTOM_FRACTION}>
+    <ScenicBackground
+      sceneId={sceneId}
+      headerHeight={HEADER_HEIGHT}
+      contentTop={height * SUBJECT_BOTTOM_FRACTION}
+    >
       <ScrollView
         bounces={false}
         // Otherwise this view takes the first tap on a dialog of the next trip card, to close the keyboard.

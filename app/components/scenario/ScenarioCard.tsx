@@ -118,7 +118,7 @@ export function ScenarioCard({
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, borderWidth: 0 },
   picture: {
-    minHeight: 212,
+    minHeight: 236,
     justifyContent: 'space-between',
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,

@@ -5,8 +5,9 @@ import { buildPlan } from '../../domain/plans/buildPlan';
 import { getDefaultVariantKind } from '../../domain/plans/variants';
 import { useCatalogText } from '../../hooks/useCatalogText';
 import type { Scenario } from '../../types/catalog';
-import type { VariantKind } from '../../types/plan';
+import { VARIANT_KINDS, type VariantKind } from '../../types/plan';
 import { AppText } from '../common/AppText';
+import { ChipGroup } from '../common/ChipGroup';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/screen/Screen';
 import { SectionTitle } from '../common/SectionTitle';
@@ -16,8 +17,8 @@ import { FavoriteButton } from './FavoriteButton';
 import { MonthStrip } from './MonthStrip';
 import { SavePlanFooter } from './SavePlanFooter';
 import { ScenarioHero } from './ScenarioHero';
+import { ScenarioHighlights } from './ScenarioHighlights';
 import { ScenarioOverview } from './ScenarioOverview';
-import { VariantTabs } from './VariantTabs';
 
 interface ScenarioDetailProps {
   scenario: Scenario;
@@ -46,11 +47,18 @@ export function ScenarioDetail({ scenario, initialVariantKind }: ScenarioDetailP
       <MonthStrip bestMonths={scenario.bestMonths} />
       <Notice tone="warning" icon="alert-circle" title={t('scenario.goodToKnow')} message={caveat} />
       <SectionTitle icon="map" title={t('scenario.pickPlan')} detail={t('scenario.variantCount')} />
-      <VariantTabs selectedKind={variantKind} onSelect={setVariantKind} />
+      <ChipGroup
+        isWrapping
+        label={t('scenario.pickPlan')}
+        options={VARIANT_KINDS.map((value) => ({ value, label: t(`catalog.variants.${value}`) }))}
+        selectedValue={variantKind}
+        onSelect={setVariantKind}
+      />
       <PlanTimeline scenarioId={scenario.id} plan={plan} />
       <AppText preset="caption" color="muted" isCentered>
         {t('scenario.confirmConditions')}
       </AppText>
+      <ScenarioHighlights scenario={scenario} />
       <RegionCard scenario={scenario} />
     </Screen>
   );

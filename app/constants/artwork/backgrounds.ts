@@ -39,6 +39,8 @@ export interface Background {
   skyColor: string;
   /** Hex color that a sheet fades into in the light theme. */
   tintColor: string;
+  /** The fraction of the picture's height at which its subject ends. */
+  subjectBottom: number;
 }
 
 export const SCENE_BY_ARCHETYPE: Record<ArchetypeId, SceneId> = {
@@ -55,14 +57,62 @@ export const SCENE_BY_ARCHETYPE: Record<ArchetypeId, SceneId> = {
 };
 
 export const BACKGROUNDS: Record<SceneId, Background> = {
-  forest: { day: forestDay, night: forestNight, skyColor: '#BFDFC2', tintColor: '#E0EEDC' },
-  mountain: { day: mountainDay, night: mountainNight, skyColor: '#B3C6F2', tintColor: '#E2E6F8' },
-  city: { day: cityDay, night: cityNight, skyColor: '#D6B8E6', tintColor: '#EAE0F5' },
-  lake: { day: lakeDay, night: lakeNight, skyColor: '#B0DAE0', tintColor: '#DCEBEE' },
-  coast: { day: coastDay, night: coastNight, skyColor: '#9BD8F5', tintColor: '#DBEEF7' },
-  oldtown: { day: oldtownDay, night: oldtownNight, skyColor: '#F9CF9A', tintColor: '#F8E7DA' },
-  village: { day: villageDay, night: villageNight, skyColor: '#DBE4C8', tintColor: '#F0F0D6' },
-  creative: { day: creativeDay, night: creativeNight, skyColor: '#F0BCE0', tintColor: '#F2E2F4' },
-  adventure: { day: adventureDay, night: adventureNight, skyColor: '#B4DCCB', tintColor: '#F8E3DA' },
-  family: { day: familyDay, night: familyNight, skyColor: '#BCE0F8', tintColor: '#E2F1E6' },
+  forest: {
+    day: forestDay,
+    night: forestNight,
+    skyColor: '#BFDFC2',
+    tintColor: '#E0EEDC',
+    subjectBottom: 0.495,
+  },
+  mountain: {
+    day: mountainDay,
+    night: mountainNight,
+    skyColor: '#B3C6F2',
+    tintColor: '#E2E6F8',
+    subjectBottom: 0.44,
+  },
+  city: { day: cityDay, night: cityNight, skyColor: '#D6B8E6', tintColor: '#EAE0F5', subjectBottom: 0.455 },
+  lake: { day: lakeDay, night: lakeNight, skyColor: '#B0DAE0', tintColor: '#DCEBEE', subjectBottom: 0.455 },
+  coast: {
+    day: coastDay,
+    night: coastNight,
+    skyColor: '#9BD8F5',
+    tintColor: '#DBEEF7',
+    subjectBottom: 0.465,
+  },
+  oldtown: {
+    day: oldtownDay,
+    night: oldtownNight,
+    skyColor: '#F9CF9A',
+    tintColor: '#F8E7DA',
+    subjectBottom: 0.465,
+  },
+  village: {
+    day: villageDay,
+    night: villageNight,
+    skyColor: '#DBE4C8',
+    tintColor: '#F0F0D6',
+    subjectBottom: 0.455,
+  },
+  creative: {
+    day: creativeDay,
+    night: creativeNight,
+    skyColor: '#F0BCE0',
+    tintColor: '#F2E2F4',
+    subjectBottom: 0.51,
+  },
+  adventure: {
+    day: adventureDay,
+    night: adventureNight,
+    skyColor: '#B4DCCB',
+    tintColor: '#F8E3DA',
+    subjectBottom: 0.48,
+  },
+  family: {
+    day: familyDay,
+    night: familyNight,
+    skyColor: '#BCE0F8',
+    tintColor: '#E2F1E6',
+    subjectBottom: 0.48,
+  },
 };

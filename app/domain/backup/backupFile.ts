@@ -1,7 +1,7 @@
 // docs/backup.md describes the file format.
 import * as v from 'valibot';
 import { RECORD_SCHEMAS, settingsSchema, type UserData } from '../../types/userData';
-import { parseCalendarDate, toCalendarDate } from '../calendarDate';
+import { toCalendarDate } from '../calendarDate';
 import { parseJson } from '../json';
 
 const FORMAT_NAME = 'moodway-backup';
@@ -24,7 +24,11 @@ const headerSchema = v.object({ format: v.literal(FORMAT_NAME), formatVersion: v
 
 const backupSchema = v.object({
   formatVersion: v.literal(FORMAT_VERSION),
-  exportedAt: v.pipe(v.string(), v.isoTimestamp()),
+  exportedAt: v.pipe(
+    v.string(),
+    v.isoTimestamp(),
+    v.check((text) => !Number.isNaN(Date.parse(text))),
+  ),
   data: v.object({
     trips: v.array(RECORD_SCHEMAS.trips),
     favorites: v.array(RECORD_SCHEMAS.favorites),
@@ -35,16 +39,6 @@ const backupSchema = v.object({
     settings: settingsSchema,
   }),
 });
-
-/** The schemas check only the form of a date, and formatting one such as 2027-02-31 throws. */
-function hasValidDates({ exportedAt, data }: Backup): boolean {
-  const calendarDates = [
-    ...data.trips.flatMap((trip) => trip.startDate ?? []),
-    ...data.journal.map((entry) => entry.date),
-  ];
-  const dates = [new Date(exportedAt), ...calendarDates.map(parseCalendarDate)];
-  return dates.every((date) => !Number.isNaN(date.getTime()));
-}
 
 /** Validates the whole file: one invalid record is a fault. */
 export function parseBackup(fileText: string): { backup: Backup } | { fault: BackupFault } {
@@ -59,7 +53,7 @@ export function parseBackup(fileText: string): { backup: Backup } | { fault: Bac
   if (text.includes(REPLACEMENT_CHARACTER)) return { fault: 'wrongEncoding' };
 
   const result = v.safeParse(backupSchema, document, { abortEarly: true });
-  if (!result.success || !hasValidDates(result.output)) return { fault: 'invalid' };
+  if (!result.success) return { fault: 'invalid' };
   return { backup: { exportedAt: result.output.exportedAt, data: result.output.data } };
 }
 

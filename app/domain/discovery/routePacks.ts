@@ -34,15 +34,16 @@ const THEME_IDS: Record<ArchetypeId, PackThemeId> = {
 };
 
 /**
- * A pack crosses a border only within one of these areas, which have no border checks. The Baltic countries
- * are a separate area because Kaliningrad lies between them and the Polish coast.
+ * A pack crosses a border only within one of these areas, which have no border checks. Kaliningrad separates
+ * the Baltic countries from the Polish coast, and the sea separates Norway and Sweden from the rest.
  */
 // prettier-ignore
 const OPEN_BORDER_AREAS = [
   [
     'AT', 'BE', 'BG', 'CH', 'CZ', 'DE', 'DK', 'ES', 'FR', 'GR', 'HR',
-    'HU', 'IT', 'NL', 'NO', 'PL', 'PT', 'RO', 'SE', 'SI', 'SK',
+    'HU', 'IT', 'NL', 'PL', 'PT', 'RO', 'SI', 'SK',
   ],
+  ['NO', 'SE'],
   ['EE', 'FI', 'LT', 'LV'],
 ];
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BACKGROUNDS, type SceneId } from '../../../constants/artwork';
 import { applyOpacity, OVERLAY_COLORS } from '../../../constants/colors';
 import { RADII } from '../../../constants/layout';
+import { TRANSITION_DURATION_MS } from '../../../constants/motion';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useUserData } from '../../../contexts/UserDataContext';
 import { Artwork } from '../Artwork';
@@ -17,6 +18,7 @@ interface ScenicBackgroundProps extends PropsWithChildren {
   sceneId: SceneId;
   /** The y coordinate where content starts to cover the picture. The scene's subject is placed above it. */
   contentTop: number;
+  headerHeight: number;
   /** A destination's card picture, shown above `contentTop` instead of the scene. */
   artwork?: number;
   /** Lightens the wash behind the header while the header shows no text. */
@@ -24,15 +26,17 @@ interface ScenicBackgroundProps extends PropsWithChildren {
 }
 
 const SCENE_ASPECT_RATIO = 2340 / 1080;
-/** Every scene's subject ends at about this fraction of its height. */
-const SUBJECT_BOTTOM_FRACTION = 0.465;
+/** A sheet that rests higher than this covers the subject, which would otherwise sit behind the header. */
+const MIN_SUBJECT_BOTTOM = 250;
 const WASH_OPACITY = 0.64;
-const WASH_SOLID_HEIGHT = 62;
+/** The header's padding under its text, where the wash may already fade. */
+const HEADER_PADDING = 6;
 const WASH_FADE_HEIGHT = 44;
 
 export function ScenicBackground({
   sceneId,
   contentTop,
+  headerHeight,
   artwork,
   washStyle,
   children,
@@ -45,9 +49,9 @@ export function ScenicBackground({
 
   const scene = BACKGROUNDS[sceneId];
   const sceneHeight = Math.max(width * SCENE_ASPECT_RATIO, height);
-  const sceneTop = Math.min(0, contentTop - sceneHeight * SUBJECT_BOTTOM_FRACTION);
+  const sceneTop = Math.min(0, Math.max(contentTop, MIN_SUBJECT_BOTTOM) - sceneHeight * scene.subjectBottom);
   const washColor = isDark ? OVERLAY_COLORS.nightSky : scene.skyColor;
-  const washHeight = insets.top + WASH_SOLID_HEIGHT + WASH_FADE_HEIGHT;
+  const washHeight = insets.top + headerHeight - HEADER_PADDING + WASH_FADE_HEIGHT;
   const getWashColor = (fraction: number) => applyOpacity(washColor, WASH_OPACITY * fraction);
 
   return (
@@ -56,6 +60,7 @@ export function ScenicBackground({
         {artwork === undefined ? (
           <Artwork
             source={isDark ? scene.night : scene.day}
+            transitionMs={isMotionReduced ? 0 : TRANSITION_DURATION_MS}
             style={{ marginTop: sceneTop, height: Math.max(sceneHeight, height - sceneTop) }}
           />
         ) : (

@@ -58,6 +58,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
   const scrollOffset = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
@@ -66,7 +67,7 @@ export function ScreenFrame({
   const restOffset = Math.round(
     Math.min(windowHeight, MAX_REFERENCE_HEIGHT) * PICTURE_HEIGHT_FRACTIONS[pictureSize] * shortWindowScale,
   );
-  const contentTop = insets.top + HEADER_HEIGHT + restOffset;
+  const contentTop = insets.top + headerHeight + restOffset;
 
   const titleStyle = useAnimatedStyle(() => ({
     opacity: hasHero
@@ -91,7 +92,13 @@ export function ScreenFrame({
   );
 
   return (
-    <ScenicBackground sceneId={sceneId} artwork={artwork} contentTop={contentTop} washStyle={washStyle}>
+    <ScenicBackground
+      sceneId={sceneId}
+      artwork={artwork}
+      contentTop={contentTop}
+      headerHeight={headerHeight}
+      washStyle={washStyle}
+    >
       {hasHero && (
         <Animated.View style={[styles.heroScrim, { top: contentTop - HERO_SCRIM_HEIGHT }, scrimStyle]}>
           <LinearGradient
@@ -101,7 +108,11 @@ export function ScreenFrame({
           />
         </Animated.View>
       )}
-      <ScreenHeader {...headerProps} titleStyle={titleStyle} />
+      <ScreenHeader
+        {...headerProps}
+        titleStyle={titleStyle}
+        onLayout={(event) => setHeaderHeight(Math.round(event.nativeEvent.layout.height))}
+      />
       <View style={styles.body}>
         <GlassSheet sceneId={sceneId} restOffset={restOffset} scrollOffset={scrollOffset} />
         {renderScrollView({

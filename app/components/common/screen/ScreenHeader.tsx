@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_COLUMN, SPACING } from '../../../constants/layout';
+import { CONTENT_COLUMN, MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/layout';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
+import { HeaderTitle } from './HeaderTitle';
 
 export interface ScreenHeaderProps {
   /** A string, or a component that takes the title's place. */
@@ -20,7 +21,6 @@ export interface ScreenHeaderProps {
 }
 
 export const HEADER_HEIGHT = 70;
-const MAX_LARGE_TITLE_LENGTH = 16;
 
 export function ScreenHeader({
   title,
@@ -28,34 +28,28 @@ export function ScreenHeader({
   headerAction,
   onBack,
   titleStyle,
-}: ScreenHeaderProps & { titleStyle?: AnimatedStyle<ViewStyle> }) {
+  onLayout,
+}: ScreenHeaderProps & {
+  titleStyle: AnimatedStyle<ViewStyle>;
+  onLayout: (event: LayoutChangeEvent) => void;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const buttonsWidth = (headerAction ? 2 : 1) * (TOUCH_TARGET_SIZE + SPACING.stack);
+  const titleWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.gutter - buttonsWidth;
   return (
-    <Row gap={SPACING.stack} style={[styles.header, { marginTop: insets.top }]}>
+    <Row gap={SPACING.stack} onLayout={onLayout} style={[styles.header, { marginTop: insets.top }]}>
       <RoundButton
         icon="chevron-back"
         accessibilityLabel={t('common.back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
       <Animated.View style={[styles.titles, titleStyle]}>
-        {typeof title === 'string' ? (
-          <AppText
-            preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-            role="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
-            maxFontSizeMultiplier={1.2}
-          >
-            {title}
-          </AppText>
-        ) : (
-          title
-        )}
+        {typeof title === 'string' ? <HeaderTitle title={title} availableWidth={titleWidth} /> : title}
         {subtitle ? (
-          <AppText preset="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText preset="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </AppText>
         ) : null}
