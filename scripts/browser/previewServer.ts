@@ -14,8 +14,7 @@ export interface Preview {
 /** Serves the output of `npm run export:preview`, unless PREVIEW_URL names a running development server. */
 export async function startPreview(): Promise<Preview> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: () => {} };
-  // Exported font paths contain "node_modules", which sirv lists only in development mode.
-  const server = createServer(sirv(PREVIEW_DIRECTORY, { dev: true })).listen(0, '127.0.0.1');
+  const server = createServer(sirv(PREVIEW_DIRECTORY)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, close: () => server.close() };
 }

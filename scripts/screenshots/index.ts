@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--only <flow name prefix>] [--language de] [--size 360x640] [--axe]
+// Usage: npm run screenshots -- [--only <flow name prefix>] [--language de] [--size 360x640] [--audit]
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -8,13 +8,17 @@ import { LANGUAGES } from '../../app/types/language';
 import { launchBrowser } from '../browser/launchBrowser';
 import { openPhonePage } from '../browser/phonePage';
 import { startPreview } from '../browser/previewServer';
-import { auditAccessibility } from './auditAccessibility';
+import { auditContrast } from './audits/auditContrast';
+import { auditLayout } from './audits/auditLayout';
+import { auditWithAxe } from './audits/auditWithAxe';
 import { writeContactSheet } from './contactSheet';
 import type { Flow } from './flow';
 import { COMPANION_FLOWS } from './flows/companionFlows';
 import { DISCOVERY_FLOWS } from './flows/discoveryFlows';
+import { FAULT_FLOWS } from './flows/faultFlows';
 import { JOURNAL_FLOWS } from './flows/journalFlows';
 import { MAIN_FLOWS } from './flows/mainFlows';
+import { MOOD_FLOWS } from './flows/moodFlows';
 import { PLANNING_FLOWS } from './flows/planningFlows';
 import { PREPARATION_FLOWS } from './flows/preparationFlows';
 import { SETTINGS_FLOWS } from './flows/settingsFlows';
@@ -27,7 +31,10 @@ const FLOWS = [
   ...COMPANION_FLOWS,
   ...JOURNAL_FLOWS,
   ...SETTINGS_FLOWS,
+  ...MOOD_FLOWS,
+  ...FAULT_FLOWS,
 ];
+const AUDITS = [auditWithAxe, auditContrast, auditLayout];
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const ANIMATION_TIMEOUT_MS = 600;
 const CONTACT_SHEET_COLUMN_COUNT = 5;
@@ -42,7 +49,7 @@ const { values: options } = parseArgs({
     only: { type: 'string', default: '' },
     language: { type: 'string', default: 'en' },
     size: { type: 'string', default: '390x844' },
-    axe: { type: 'boolean', default: false },
+    audit: { type: 'boolean', default: false },
   },
 });
 const language = v.parse(v.picklist(LANGUAGES), options.language);
@@ -84,8 +91,9 @@ async function runFlow(browser: Browser, url: string, flow: Flow): Promise<strin
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await page.waitForFunction(ARE_VISIBLE_IMAGES_LOADED);
       await page.screenshot({ path: path.join(outputDirectory, colorScheme, `${name}.png`) });
-      if (options.axe)
-        problems.push(...(await auditAccessibility(page)).map((line) => `${name} (${colorScheme}): ${line}`));
+      for (const audit of options.audit ? AUDITS : []) {
+        problems.push(...(await audit(page)).map((finding) => `${name} (${colorScheme}): ${finding}`));
+      }
     }
     captureNames.push(name);
   }

@@ -42,6 +42,9 @@ export const MAIN_FLOWS: Flow[] = [
       await tap(/\d+\s?%|%\d+/);
       await tap(t('catalog.variants.sevenDay'));
       await capture('scenario-week');
+      await tap(t('catalog.variants.oneDay'));
+      await scroll(700);
+      await capture('scenario-highlights');
       await scroll(9000);
       await capture('scenario-region');
     },
