@@ -1,6 +1,6 @@
 import { TripAudit } from '../components/preparation/TripAudit';
 import { MissingTripScreen } from '../components/trips/MissingTripScreen';
-import { useTrip } from '../hooks/useTrip';
+import { useTrip } from '../hooks/trips/useTrip';
 import type { ScreenProps } from '../navigation/routes';
 
 export function AuditScreen({ route }: ScreenProps<'Audit'>) {

@@ -10,7 +10,7 @@ import { ScenarioCard } from '../components/scenario/ScenarioCard';
 import { STATUS_ICONS } from '../constants/icons';
 import { useUserData } from '../contexts/UserDataContext';
 import { groupTripsByStatus, type BoardTripRow } from '../domain/trips/boardRows';
-import { useFavoriteScenarios } from '../hooks/useFavoriteScenarios';
+import { useFavoriteScenarios } from '../hooks/scenario/useFavoriteScenarios';
 import type { ScreenProps } from '../navigation/routes';
 import type { Scenario } from '../types/catalog';
 

@@ -1,6 +1,6 @@
 import { TripBudget } from '../components/preparation/TripBudget';
 import { MissingTripScreen } from '../components/trips/MissingTripScreen';
-import { useTrip } from '../hooks/useTrip';
+import { useTrip } from '../hooks/trips/useTrip';
 import type { ScreenProps } from '../navigation/routes';
 
 export function BudgetScreen({ route }: ScreenProps<'Budget'>) {

@@ -9,8 +9,8 @@ import { ChallengesFooter } from '../components/companion/ChallengesFooter';
 import { TripSelector } from '../components/companion/TripSelector';
 import { SPACING } from '../constants/layout';
 import { filterByArchetype } from '../domain/companion/ordering';
-import { useSelectedTrip } from '../hooks/useSelectedTrip';
-import { findChallenges } from '../hooks/useTripGuides';
+import { useSelectedTrip } from '../hooks/companion/useSelectedTrip';
+import { findChallenges } from '../hooks/companion/useTripGuides';
 import type { ScreenProps } from '../navigation/routes';
 
 function filterChallenges(filter: ChallengeFilter, attachedIds: string[] = []) {

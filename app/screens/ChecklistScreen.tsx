@@ -1,6 +1,6 @@
 import { TripChecklist } from '../components/preparation/TripChecklist';
 import { MissingTripScreen } from '../components/trips/MissingTripScreen';
-import { useTrip } from '../hooks/useTrip';
+import { useTrip } from '../hooks/trips/useTrip';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ChecklistScreen({ route }: ScreenProps<'Checklist'>) {

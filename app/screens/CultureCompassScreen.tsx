@@ -14,7 +14,7 @@ import { FeaturedTip } from '../components/companion/FeaturedTip';
 import { TipRow } from '../components/companion/TipRow';
 import { CULTURE_TOPIC_STYLES } from '../components/companion/topicStyles';
 import { useCatalogText } from '../hooks/useCatalogText';
-import { getCountryDestination, useDestination } from '../hooks/useDestination';
+import { getCountryDestination, useDestination } from '../hooks/companion/useDestination';
 import type { ScreenProps } from '../navigation/routes';
 
 export function CultureCompassScreen({ navigation, route }: ScreenProps<'CultureCompass'>) {

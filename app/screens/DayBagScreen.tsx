@@ -5,7 +5,7 @@ import { DayBagAction } from '../components/companion/DayBagAction';
 import { DayBagCard } from '../components/companion/DayBagCard';
 import { TripSelector } from '../components/companion/TripSelector';
 import { sortByArchetype } from '../domain/companion/ordering';
-import { useSelectedTrip } from '../hooks/useSelectedTrip';
+import { useSelectedTrip } from '../hooks/companion/useSelectedTrip';
 import type { ScreenProps } from '../navigation/routes';
 
 export function DayBagScreen({ route }: ScreenProps<'DayBag'>) {

@@ -19,7 +19,7 @@ import { findInvalidField } from '../domain/journal/drafts';
 import { useEntryFormValue, useHasEntryDraft } from '../hooks/journal/entryForm';
 import { useEntryActions } from '../hooks/journal/useEntryActions';
 import { useEntryForm } from '../hooks/journal/useEntryForm';
-import { useTrip } from '../hooks/useTrip';
+import { useTrip } from '../hooks/trips/useTrip';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>) {

@@ -9,7 +9,7 @@ import { FilterPanel } from '../components/explore/FilterPanel';
 import { ScenarioListView } from '../components/explore/ScenarioListView';
 import { ScopeControl } from '../components/explore/ScopeControl';
 import { getActiveFilterNames, type ScenarioFilters } from '../domain/discovery/filters';
-import { useFilteredScenarios } from '../hooks/useFilteredScenarios';
+import { useFilteredScenarios } from '../hooks/discovery/useFilteredScenarios';
 
 export function FilterStudioScreen() {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { CurrentHomeCity } from '../components/explore/CurrentHomeCity';
 import { SPACING } from '../constants/layout';
 import { useShowToast } from '../contexts/ToastContext';
 import { useCatalogText } from '../hooks/useCatalogText';
-import { useHomeCity } from '../hooks/useHomeCity';
-import { useHomeCitySearch } from '../hooks/useHomeCitySearch';
+import { useHomeCity } from '../hooks/discovery/useHomeCity';
+import { useHomeCitySearch } from '../hooks/discovery/useHomeCitySearch';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
 import type { ScreenProps } from '../navigation/routes';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { REGION_TEMPLATES } from '../catalog/regions';
 import { CountryList } from '../components/companion/CountryList';
 import { Phrasebook } from '../components/companion/Phrasebook';
-import { useDestination } from '../hooks/useDestination';
+import { useDestination } from '../hooks/companion/useDestination';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PhrasebookScreen({ route }: ScreenProps<'Phrasebook'>) {

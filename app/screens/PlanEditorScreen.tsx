@@ -1,6 +1,6 @@
 import { PlanEditor } from '../components/plan/PlanEditor';
 import { MissingTripScreen } from '../components/trips/MissingTripScreen';
-import { useTrip } from '../hooks/useTrip';
+import { useTrip } from '../hooks/trips/useTrip';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>) {

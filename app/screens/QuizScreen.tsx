@@ -6,7 +6,7 @@ import { Screen } from '../components/common/screen/Screen';
 import { QuestionCard } from '../components/quiz/QuestionCard';
 import { QuizProgress } from '../components/quiz/QuizProgress';
 import type { SceneId } from '../constants/artwork';
-import { useQuiz } from '../hooks/useQuiz';
+import { useQuiz } from '../hooks/quiz/useQuiz';
 import type { ScreenProps } from '../navigation/routes';
 import type { QuizQuestionId } from '../types/quiz';
 

@@ -6,8 +6,8 @@ import { ScenarioListView } from '../components/explore/ScenarioListView';
 import { ScopeControl } from '../components/explore/ScopeControl';
 import { MoodSummary } from '../components/results/MoodSummary';
 import { SCENE_BY_ARCHETYPE } from '../constants/artwork';
-import { useMatchProfile } from '../hooks/useMatchProfile';
-import { useRankedScenarios } from '../hooks/useRankedScenarios';
+import { useMatchProfile } from '../hooks/scenario/useMatchProfile';
+import { useRankedScenarios } from '../hooks/scenario/useRankedScenarios';
 import type { ScreenProps } from '../navigation/routes';
 
 const MATCH_COUNT = 20;

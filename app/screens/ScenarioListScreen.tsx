@@ -8,7 +8,7 @@ import { ScopeControl } from '../components/explore/ScopeControl';
 import { SCENE_BY_ARCHETYPE, type SceneId } from '../constants/artwork';
 import { getListScenarios, getListVariantKind, isCuratedListId } from '../domain/discovery/lists';
 import type { TravelPeriod } from '../domain/discovery/seasons';
-import { useFilteredScenarios } from '../hooks/useFilteredScenarios';
+import { useFilteredScenarios } from '../hooks/discovery/useFilteredScenarios';
 import type { ScenarioListId, ScreenProps } from '../navigation/routes';
 
 const SCENE_BY_LIST: Record<ScenarioListId, SceneId> = {

@@ -5,7 +5,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { SearchField } from '../components/common/SearchField';
 import { ScenarioListView } from '../components/explore/ScenarioListView';
 import { SearchSuggestions } from '../components/explore/SearchSuggestions';
-import { useCatalogSearch } from '../hooks/useCatalogSearch';
+import { useCatalogSearch } from '../hooks/discovery/useCatalogSearch';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {

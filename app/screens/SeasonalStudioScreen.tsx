@@ -15,10 +15,10 @@ import { SPACING } from '../constants/layout';
 import { useLanguage } from '../contexts/LanguageContext';
 import { buildRoutePacks, prioritizeMonth } from '../domain/discovery/routePacks';
 import { getCurrentSeason, getPeriodMonths } from '../domain/discovery/seasons';
-import { useFilterText } from '../hooks/useFilterText';
-import { useHomeCity } from '../hooks/useHomeCity';
-import { useLocalCalendar } from '../hooks/useLocalCalendar';
-import { useScopedItems } from '../hooks/useScope';
+import { useFilterText } from '../hooks/discovery/useFilterText';
+import { useHomeCity } from '../hooks/discovery/useHomeCity';
+import { useLocalCalendar } from '../hooks/discovery/useLocalCalendar';
+import { useScopedItems } from '../hooks/discovery/useScope';
 import type { Season } from '../types/catalog';
 
 const SCENE_BY_SEASON: Record<Season, SceneId> = {

@@ -10,8 +10,8 @@ import { MonthStrip } from '../components/scenario/MonthStrip';
 import { ScenarioCard } from '../components/scenario/ScenarioCard';
 import { SCENE_BY_ARCHETYPE } from '../constants/artwork';
 import { SPACING } from '../constants/layout';
-import { useMatchProfile } from '../hooks/useMatchProfile';
-import { useSurprise } from '../hooks/useSurprise';
+import { useMatchProfile } from '../hooks/scenario/useMatchProfile';
+import { useSurprise } from '../hooks/discovery/useSurprise';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SurpriseScreen({ navigation }: ScreenProps<'Surprise'>) {

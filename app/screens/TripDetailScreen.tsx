@@ -1,6 +1,6 @@
 import { MissingTripScreen } from '../components/trips/MissingTripScreen';
 import { TripDetail } from '../components/trips/TripDetail';
-import { useTrip } from '../hooks/useTrip';
+import { useTrip } from '../hooks/trips/useTrip';
 import type { ScreenProps } from '../navigation/routes';
 
 export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {

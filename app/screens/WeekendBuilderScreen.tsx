@@ -11,7 +11,7 @@ import { ScenarioCard } from '../components/scenario/ScenarioCard';
 import { SCENE_BY_ARCHETYPE } from '../constants/artwork';
 import { SPACING } from '../constants/layout';
 import { useCatalogText } from '../hooks/useCatalogText';
-import { useWeekendBuilder } from '../hooks/useWeekendBuilder';
+import { useWeekendBuilder } from '../hooks/discovery/useWeekendBuilder';
 
 export function WeekendBuilderScreen() {
   const { t } = useTranslation();

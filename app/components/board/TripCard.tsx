@@ -8,7 +8,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { parseCalendarDate } from '../../domain/calendarDate';
 import { useArchetypeColor } from '../../hooks/useArchetypeColor';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useReadiness } from '../../hooks/useTrip';
+import { useReadiness } from '../../hooks/trips/useTrip';
 import type { Trip } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { Thumbnail } from '../common/Artwork';

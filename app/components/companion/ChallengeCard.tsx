@@ -5,7 +5,7 @@ import { ARCHETYPE_COLORS } from '../../constants/colors';
 import { ARCHETYPE_ICONS } from '../../constants/icons';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useArchetypeColor } from '../../hooks/useArchetypeColor';
-import { useChallengeAttached } from '../../hooks/useTripGuides';
+import { useChallengeAttached } from '../../hooks/companion/useTripGuides';
 import { AppText } from '../common/AppText';
 import { Card, useCardStyle } from '../common/Card';
 import { Icon } from '../common/Icon';

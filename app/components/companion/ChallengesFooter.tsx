@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTrip } from '../../hooks/useTrip';
-import { findChallenges } from '../../hooks/useTripGuides';
+import { useTrip } from '../../hooks/trips/useTrip';
+import { findChallenges } from '../../hooks/companion/useTripGuides';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column } from '../common/Stack';

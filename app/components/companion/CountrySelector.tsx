@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import type { Destination } from '../../hooks/useDestination';
+import type { Destination } from '../../hooks/companion/useDestination';
 import { getCountryArtwork } from './countryArtwork';
 import { CountryList } from './CountryList';
 import { SelectorCard } from './SelectorCard';

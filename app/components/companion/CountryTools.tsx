@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/layout';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useNextTripRegion } from '../../hooks/useDestination';
+import { useNextTripRegion } from '../../hooks/companion/useDestination';
 import { ActionCard } from '../common/ActionCard';
 import { Column } from '../common/Stack';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DayBagPresetId } from '../../catalog/guides';
-import { useDayBagAttached } from '../../hooks/useTripGuides';
+import { useDayBagAttached } from '../../hooks/companion/useTripGuides';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';

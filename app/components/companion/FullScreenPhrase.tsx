@@ -7,7 +7,7 @@ import { CONTENT_COLUMN, MAX_CONTENT_WIDTH, RADII, SPACING } from '../../constan
 import { useTheme } from '../../contexts/ThemeContext';
 import { getFullScreenFontSize, hasAlternatives } from '../../domain/companion/phrases';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import type { TranslatedPhrase } from '../../hooks/usePhrases';
+import type { TranslatedPhrase } from '../../hooks/companion/usePhrases';
 import { AppText } from '../common/AppText';
 import { GradientFill } from '../common/GradientFill';
 import { IconTile } from '../common/IconTile';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { TranslatedPhrase } from '../../hooks/usePhrases';
+import type { TranslatedPhrase } from '../../hooks/companion/usePhrases';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
 import { IconTile } from '../common/IconTile';

@@ -2,7 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 import { getTextStyle } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { isRightToLeft } from '../../domain/companion/phrases';
-import type { TranslatedPhrase } from '../../hooks/usePhrases';
+import type { TranslatedPhrase } from '../../hooks/companion/usePhrases';
 
 interface PhraseTextProps {
   phrase: TranslatedPhrase;

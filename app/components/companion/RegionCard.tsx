@@ -6,7 +6,7 @@ import { getRegionTemplate } from '../../catalog/regions';
 import { RADII, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { usePhrases } from '../../hooks/usePhrases';
+import { usePhrases } from '../../hooks/companion/usePhrases';
 import type { Scenario } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MicroChallenge, MicroChallengeId } from '../../catalog/guides';
-import { useChallengeChecked } from '../../hooks/useTripGuides';
+import { useChallengeChecked } from '../../hooks/companion/useTripGuides';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

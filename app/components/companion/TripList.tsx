@@ -6,7 +6,7 @@ import { useUserData } from '../../contexts/UserDataContext';
 import { parseCalendarDate } from '../../domain/calendarDate';
 import { sortTripsByRelevance } from '../../domain/companion/ordering';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useNextTrip } from '../../hooks/useTrip';
+import { useNextTrip } from '../../hooks/trips/useTrip';
 import type { Trip } from '../../types/userData';
 import { ListScreen } from '../common/screen/ListScreen';
 import { ThumbnailCard } from './ThumbnailCard';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { COLLECTION_ARTWORK, getScenarioArtwork, type SceneId } from '../../constants/artwork';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useTrip } from '../../hooks/useTrip';
+import { useTrip } from '../../hooks/trips/useTrip';
 import { SelectorCard } from './SelectorCard';
 import { ThumbnailCard } from './ThumbnailCard';
 import { TripList } from './TripList';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { getAllScenarios } from '../../catalog/scenarios';
 import { findBestFilterRemoval, type ScenarioFilters } from '../../domain/discovery/filters';
 import { filterByScope } from '../../domain/discovery/scope';
-import { useLocalCalendar } from '../../hooks/useLocalCalendar';
-import { useScope } from '../../hooks/useScope';
+import { useLocalCalendar } from '../../hooks/discovery/useLocalCalendar';
+import { useScope } from '../../hooks/discovery/useScope';
 import { EmptyState } from '../common/EmptyState';
 
 interface FilterEmptyStateProps {

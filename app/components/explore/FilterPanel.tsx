@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ARCHETYPE_ICONS, type IconName } from '../../constants/icons';
 import { SPACING } from '../../constants/layout';
 import type { ScenarioFilters } from '../../domain/discovery/filters';
-import { useFilterText } from '../../hooks/useFilterText';
+import { useFilterText } from '../../hooks/discovery/useFilterText';
 import { TileGrid } from '../common/TileGrid';
 import { FilterSheet, type SheetFilterName } from './FilterSheet';
 import { FilterTile } from './FilterTile';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useHomeCity } from '../../hooks/useHomeCity';
+import { useHomeCity } from '../../hooks/discovery/useHomeCity';
 import { ActionCard } from '../common/ActionCard';
 
 export function HomeCityLink() {

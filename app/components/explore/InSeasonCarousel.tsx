@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { getAllScenarios } from '../../catalog/scenarios';
 import { getScenarioArtwork } from '../../constants/artwork';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useFilteredScenarios } from '../../hooks/useFilteredScenarios';
-import { useFilterText } from '../../hooks/useFilterText';
-import { useLocalCalendar } from '../../hooks/useLocalCalendar';
+import { useFilteredScenarios } from '../../hooks/discovery/useFilteredScenarios';
+import { useFilterText } from '../../hooks/discovery/useFilterText';
+import { useLocalCalendar } from '../../hooks/discovery/useLocalCalendar';
 import { SectionTitle } from '../common/SectionTitle';
 import { TileCarousel } from './TileCarousel';
 

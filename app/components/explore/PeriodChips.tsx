@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { TravelPeriod } from '../../domain/discovery/seasons';
-import { useFilterText } from '../../hooks/useFilterText';
+import { useFilterText } from '../../hooks/discovery/useFilterText';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Stack';
 import { PeriodSheet } from './PeriodSheet';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { TravelPeriod } from '../../domain/discovery/seasons';
-import { useFilterText } from '../../hooks/useFilterText';
+import { useFilterText } from '../../hooks/discovery/useFilterText';
 import { SEASONS } from '../../types/catalog';
 import { Chip } from '../common/Chip';
 import { SectionTitle } from '../common/SectionTitle';

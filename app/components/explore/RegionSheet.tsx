@@ -3,7 +3,7 @@ import { CONTINENT_IDS, COUNTRY_CODES_BY_CONTINENT } from '../../catalog/contine
 import { SPACING } from '../../constants/layout';
 import { useLanguage } from '../../contexts/LanguageContext';
 import type { RegionFilter } from '../../domain/discovery/filters';
-import { useFilterText } from '../../hooks/useFilterText';
+import { useFilterText } from '../../hooks/discovery/useFilterText';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { Sheet } from '../common/Sheet';

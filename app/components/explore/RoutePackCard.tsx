@@ -6,7 +6,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { getLegDistancesKm } from '../../domain/discovery/routeOrder';
 import type { RoutePack } from '../../domain/discovery/routePacks';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useDistanceText } from '../../hooks/useDistanceText';
+import { useDistanceText } from '../../hooks/discovery/useDistanceText';
 import { AppText } from '../common/AppText';
 import { Artwork, ScrimContent } from '../common/Artwork';
 import { Badge } from '../common/Badge';

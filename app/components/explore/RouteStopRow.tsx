@@ -5,7 +5,7 @@ import { getScenarioArtwork } from '../../constants/artwork';
 import { RADII, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useDistanceText } from '../../hooks/useDistanceText';
+import { useDistanceText } from '../../hooks/discovery/useDistanceText';
 import type { Scenario } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Thumbnail } from '../common/Artwork';

@@ -3,7 +3,7 @@ import { COUNTRY_CODES } from '../../catalog/countries';
 import { SPACING } from '../../constants/layout';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useHomeCity } from '../../hooks/useHomeCity';
+import { useHomeCity } from '../../hooks/discovery/useHomeCity';
 import { Chip } from '../common/Chip';
 import { SectionTitle } from '../common/SectionTitle';
 import { Column, Row } from '../common/Stack';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/layout';
 import type { WiderScope } from '../../domain/discovery/scope';
-import { useDistanceText } from '../../hooks/useDistanceText';
-import { useSetRadius } from '../../hooks/useScope';
+import { useDistanceText } from '../../hooks/discovery/useDistanceText';
+import { useSetRadius } from '../../hooks/discovery/useScope';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -3,7 +3,7 @@ import { SPACING } from '../../constants/layout';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { getTripTiming } from '../../domain/trips/nextTrip';
 import { useNow } from '../../hooks/useNow';
-import { useNextTrip } from '../../hooks/useTrip';
+import { useNextTrip } from '../../hooks/trips/useTrip';
 import type { Trip } from '../../types/userData';
 import { FadeIn } from '../common/FadeIn';
 import { GlassCard } from '../common/GlassCard';

@@ -8,7 +8,7 @@ import { parseCalendarDate } from '../../domain/calendarDate';
 import { getExcerpt } from '../../domain/journal/entries';
 import { useCatalogText } from '../../hooks/useCatalogText';
 import { useNow } from '../../hooks/useNow';
-import { useTrip } from '../../hooks/useTrip';
+import { useTrip } from '../../hooks/trips/useTrip';
 import type { JournalEntry } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { Thumbnail } from '../common/Artwork';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useStepChecked } from '../../hooks/useStepChecked';
+import { useStepChecked } from '../../hooks/plan/useStepChecked';
 import type { TripStep } from '../../types/userData';
 import { Checkbox } from '../common/Checkbox';
 import { CheckMark } from '../common/CheckMark';

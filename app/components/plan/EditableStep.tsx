@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { canMoveStep } from '../../domain/trips/planSteps';
-import { usePlanEditing } from '../../hooks/usePlanEditing';
+import { usePlanEditing } from '../../hooks/plan/usePlanEditing';
 import type { Trip, TripStep } from '../../types/userData';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';

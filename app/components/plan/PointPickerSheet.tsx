@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { POINT_CATEGORY_ICONS } from '../../constants/icons';
 import { getPointChoices, type PointChoice, type StepSlot } from '../../domain/trips/pointChoices';
-import { usePlanEditing } from '../../hooks/usePlanEditing';
-import { usePointNames } from '../../hooks/usePointNames';
+import { usePlanEditing } from '../../hooks/plan/usePlanEditing';
+import { usePointNames } from '../../hooks/plan/usePointNames';
 import type { PointOfInterest } from '../../types/catalog';
 import type { Trip } from '../../types/userData';
 import { Card } from '../common/Card';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useStepForm } from '../../hooks/useStepForm';
+import { useStepForm } from '../../hooks/plan/useStepForm';
 import { TIMES_OF_DAY } from '../../types/plan';
 import { MAX_LENGTHS, type Trip, type TripStep } from '../../types/userData';
 import { Dialog } from '../common/Dialog';

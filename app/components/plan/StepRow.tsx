@@ -5,7 +5,7 @@ import type { Tone } from '../../constants/colors';
 import { POINT_CATEGORY_ICONS, TIME_OF_DAY_ICONS, type IconName } from '../../constants/icons';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useStepText } from '../../hooks/useStepText';
+import { useStepText } from '../../hooks/plan/useStepText';
 import type { PlanStep, TimeOfDay } from '../../types/plan';
 import type { TripStep } from '../../types/userData';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { useCategoryName } from '../../hooks/useBudget';
-import { useExpenseForm } from '../../hooks/useExpenseForm';
+import { useCategoryName } from '../../hooks/preparation/useBudget';
+import { useExpenseForm } from '../../hooks/preparation/useExpenseForm';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { Dialog } from '../common/Dialog';

@@ -11,7 +11,7 @@ import {
   type ChecklistId,
   type NewItemsError,
 } from '../../domain/preparation/checklist';
-import { useAddItems, useItemLabel } from '../../hooks/useChecklist';
+import { useAddItems, useItemLabel } from '../../hooks/preparation/useChecklist';
 import { useDraft } from '../../hooks/useDraft';
 import { MAX_LENGTHS } from '../../types/userData';
 import { ErrorText } from '../common/ErrorText';

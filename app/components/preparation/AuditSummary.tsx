@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMissingPartText } from '../../hooks/useMissingPartText';
-import { useOpenPart, useTripAudit } from '../../hooks/useTripAudit';
+import { useMissingPartText } from '../../hooks/preparation/useMissingPartText';
+import { useOpenPart, useTripAudit } from '../../hooks/preparation/useTripAudit';
 import type { Trip } from '../../types/userData';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getBalance, getChartSegments, type CurrencyTotal } from '../../domain/preparation/budget';
-import { useAmountText } from '../../hooks/useAmountText';
+import { useAmountText } from '../../hooks/preparation/useAmountText';
 import type { BudgetCategory } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { RingChart } from '../common/RingChart';

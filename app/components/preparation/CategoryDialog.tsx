@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { useDeleteCategory } from '../../hooks/useBudget';
-import { useCategoryForm } from '../../hooks/useCategoryForm';
+import { useDeleteCategory } from '../../hooks/preparation/useBudget';
+import { useCategoryForm } from '../../hooks/preparation/useCategoryForm';
 import { MAX_LENGTHS, type BudgetCategory } from '../../types/userData';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';

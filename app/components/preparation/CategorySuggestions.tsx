@@ -6,7 +6,7 @@ import {
   getUnusedSuggestionIds,
   type SuggestionId,
 } from '../../domain/preparation/budget';
-import { useBudget } from '../../hooks/useBudget';
+import { useBudget } from '../../hooks/preparation/useBudget';
 import { useSave } from '../../hooks/useSave';
 import { Chip } from '../common/Chip';
 import { SectionTitle } from '../common/SectionTitle';

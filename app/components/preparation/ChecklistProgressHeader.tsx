@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { getChecklistProgress } from '../../domain/preparation/audit';
 import type { ChecklistId } from '../../domain/preparation/checklist';
 import { getProgressStage } from '../../domain/preparation/checklistRows';
-import { useTripItems } from '../../hooks/useChecklist';
+import { useTripItems } from '../../hooks/preparation/useChecklist';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { ChecklistSection } from '../../domain/preparation/checklistRows';
-import { useChecklistItem, useDeleteItem, useItemLabel } from '../../hooks/useChecklist';
+import { useChecklistItem, useDeleteItem, useItemLabel } from '../../hooks/preparation/useChecklist';
 import type { ChecklistItem } from '../../types/userData';
 import { RoundButton } from '../common/RoundButton';
 import { Column, Row } from '../common/Stack';

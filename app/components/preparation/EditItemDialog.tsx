@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { SPACING } from '../../constants/layout';
 import { updateItem } from '../../domain/preparation/checklist';
 import { getNameToStore, isValidName } from '../../domain/preparation/forms';
-import { useItemLabel } from '../../hooks/useChecklist';
+import { useItemLabel } from '../../hooks/preparation/useChecklist';
 import { useDraft } from '../../hooks/useDraft';
 import { useSilentSave } from '../../hooks/useSave';
 import { MAX_LENGTHS, type ChecklistItem } from '../../types/userData';

@@ -1,4 +1,4 @@
-import { useChecklistItem } from '../../hooks/useChecklist';
+import { useChecklistItem } from '../../hooks/preparation/useChecklist';
 import { ItemCheckbox } from './ItemCheckbox';
 
 interface EssentialRowProps {

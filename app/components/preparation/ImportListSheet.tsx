@@ -3,7 +3,7 @@ import { getScenarioArtwork } from '../../constants/artwork';
 import { useUserData } from '../../contexts/UserDataContext';
 import { findImportSources, type ChecklistId, type NewItem } from '../../domain/preparation/checklist';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useAddItems, useItemLabel } from '../../hooks/useChecklist';
+import { useAddItems, useItemLabel } from '../../hooks/preparation/useChecklist';
 import { Thumbnail } from '../common/Artwork';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { useItemChecked, useItemLabel } from '../../hooks/useChecklist';
+import { useItemChecked, useItemLabel } from '../../hooks/preparation/useChecklist';
 import type { ChecklistItem } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

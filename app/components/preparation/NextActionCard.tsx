@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { TripAudit } from '../../domain/preparation/audit';
 import type { ReadinessPart } from '../../domain/trips/readiness';
-import { useMissingPartText } from '../../hooks/useMissingPartText';
+import { useMissingPartText } from '../../hooks/preparation/useMissingPartText';
 import { ActionCard } from '../common/ActionCard';
 import { Notice } from '../common/Notice';
 import { PART_APPEARANCES } from './appearance';

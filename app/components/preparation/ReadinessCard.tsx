@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { TripAudit } from '../../domain/preparation/audit';
 import { READINESS_WEIGHTS } from '../../domain/trips/readiness';
-import { useReadiness } from '../../hooks/useTrip';
+import { useReadiness } from '../../hooks/trips/useTrip';
 import type { Trip } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

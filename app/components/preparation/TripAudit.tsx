@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getMissingEssentials } from '../../domain/preparation/audit';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useDebouncedTripItems } from '../../hooks/useChecklist';
+import { useDebouncedTripItems } from '../../hooks/preparation/useChecklist';
 import type { Trip } from '../../types/userData';
 import { Notice } from '../common/Notice';
 import { ListScreen } from '../common/screen/ListScreen';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { getCurrencyTotals } from '../../domain/preparation/budget';
-import { useBudget } from '../../hooks/useBudget';
+import { useBudget } from '../../hooks/preparation/useBudget';
 import { useCatalogText } from '../../hooks/useCatalogText';
 import type { BudgetCategory, Trip } from '../../types/userData';
 import { Button } from '../common/Button';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { groupItemsByChecked, type ChecklistListRow } from '../../domain/preparation/checklistRows';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useDebouncedTripItems } from '../../hooks/useChecklist';
+import { useDebouncedTripItems } from '../../hooks/preparation/useChecklist';
 import type { ChecklistItem, ChecklistKind, Trip } from '../../types/userData';
 import { EmptyState } from '../common/EmptyState';
 import { ListScreen } from '../common/screen/ListScreen';

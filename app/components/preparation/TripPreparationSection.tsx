@@ -1,6 +1,6 @@
 import { SPACING } from '../../constants/layout';
-import { useTrip } from '../../hooks/useTrip';
-import { useOpenPart, useTripAudit } from '../../hooks/useTripAudit';
+import { useTrip } from '../../hooks/trips/useTrip';
+import { useOpenPart, useTripAudit } from '../../hooks/preparation/useTripAudit';
 import type { Trip } from '../../types/userData';
 import { Column } from '../common/Stack';
 import { NextActionCard } from './NextActionCard';

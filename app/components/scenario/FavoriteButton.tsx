@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { OVERLAY_COLORS } from '../../constants/colors';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useFavorite } from '../../hooks/useFavorite';
+import { useFavorite } from '../../hooks/scenario/useFavorite';
 import { RoundButton } from '../common/RoundButton';
 
 interface FavoriteButtonProps {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSaveScenario } from '../../hooks/useSaveScenario';
+import { useSaveScenario } from '../../hooks/trips/useSaveScenario';
 import type { Scenario } from '../../types/catalog';
 import type { Plan } from '../../types/plan';
 import { AppText } from '../common/AppText';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSaveScenario } from '../../hooks/useSaveScenario';
+import { useSaveScenario } from '../../hooks/trips/useSaveScenario';
 import type { Scenario } from '../../types/catalog';
 import type { VariantKind } from '../../types/plan';
 import { Button } from '../common/Button';

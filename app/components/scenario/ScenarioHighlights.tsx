@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { POINT_CATEGORY_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/layout';
-import { usePointNames } from '../../hooks/usePointNames';
+import { usePointNames } from '../../hooks/plan/usePointNames';
 import type { Scenario } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/layout';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useScenarioMatch } from '../../hooks/useScenarioMatch';
+import { useScenarioMatch } from '../../hooks/scenario/useScenarioMatch';
 import type { Scenario } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteAllData } from '../../hooks/useDeleteAllData';
-import { useLastExportDate } from '../../hooks/useLastExportDate';
+import { useDeleteAllData } from '../../hooks/settings/useDeleteAllData';
+import { useLastExportDate } from '../../hooks/settings/useLastExportDate';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExportBackup } from '../../hooks/useExportBackup';
-import { useLastExportDate } from '../../hooks/useLastExportDate';
+import { useExportBackup } from '../../hooks/settings/useExportBackup';
+import { useLastExportDate } from '../../hooks/settings/useLastExportDate';
 import { ActionCard } from '../common/ActionCard';
 import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { MAX_BACKUP_MEGABYTES, type Backup } from '../../domain/backup/backupFile';
-import type { PickedBackup } from '../../hooks/useRestoreBackup';
+import type { PickedBackup } from '../../hooks/settings/useRestoreBackup';
 import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';
 import { BackupContents } from './BackupContents';

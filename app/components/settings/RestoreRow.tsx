@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRestoreBackup } from '../../hooks/useRestoreBackup';
+import { useRestoreBackup } from '../../hooks/settings/useRestoreBackup';
 import { ListRow } from '../common/ListRow';
 import { RestoreDialog } from './RestoreDialog';
 

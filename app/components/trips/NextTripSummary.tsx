@@ -7,7 +7,7 @@ import { useUserData } from '../../contexts/UserDataContext';
 import type { TripTiming } from '../../domain/trips/nextTrip';
 import { countUnpackedItems } from '../../domain/trips/tripStatus';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useReadiness } from '../../hooks/useTrip';
+import { useReadiness } from '../../hooks/trips/useTrip';
 import type { Trip } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { Thumbnail } from '../common/Artwork';

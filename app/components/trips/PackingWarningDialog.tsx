@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { PackingWarning } from '../../hooks/useStatusChange';
+import type { PackingWarning } from '../../hooks/trips/useStatusChange';
 import { Dialog } from '../common/Dialog';
 
 export function PackingWarningDialog({ unpackedItemCount, onConfirm, onClose }: PackingWarning) {

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { useShowToast } from '../../contexts/ToastContext';
 import { appendNote } from '../../domain/trips/tripNotes';
 import { useDraft } from '../../hooks/useDraft';
-import { useUpdateTrip } from '../../hooks/useUpdateTrip';
+import { useUpdateTrip } from '../../hooks/trips/useUpdateTrip';
 import { MAX_LENGTHS, type Trip } from '../../types/userData';
 import { Dialog } from '../common/Dialog';
 import { TextField } from '../common/TextField';

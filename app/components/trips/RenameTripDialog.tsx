@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { toStoredTitle } from '../../domain/trips/tripTitle';
 import { useCatalogText } from '../../hooks/useCatalogText';
 import { useDraft } from '../../hooks/useDraft';
-import { useUpdateTrip } from '../../hooks/useUpdateTrip';
+import { useUpdateTrip } from '../../hooks/trips/useUpdateTrip';
 import { MAX_LENGTHS, type Trip } from '../../types/userData';
 import { Dialog } from '../common/Dialog';
 import { TextField } from '../common/TextField';

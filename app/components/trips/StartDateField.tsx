@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUpdateTrip } from '../../hooks/useUpdateTrip';
+import { useUpdateTrip } from '../../hooks/trips/useUpdateTrip';
 import { DateField } from '../common/DateField';
 
 interface StartDateFieldProps {

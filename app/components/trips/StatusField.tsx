@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_ICONS } from '../../constants/icons';
-import { useStatusChange } from '../../hooks/useStatusChange';
+import { useStatusChange } from '../../hooks/trips/useStatusChange';
 import { TRIP_STATUSES, type TripStatus } from '../../types/userData';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { STATUS_ICONS } from '../../constants/icons';
 import { RADII, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useStatusChange } from '../../hooks/useStatusChange';
+import { useStatusChange } from '../../hooks/trips/useStatusChange';
 import { TRIP_STATUSES, type TripStatus } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { GradientFill } from '../common/GradientFill';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getScenarioArtwork, SCENE_BY_ARCHETYPE } from '../../constants/artwork';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useTripDateText } from '../../hooks/useTripDateText';
+import { useTripDateText } from '../../hooks/trips/useTripDateText';
 import type { Trip } from '../../types/userData';
 import { Screen } from '../common/screen/Screen';
 import { TripCompanionSection } from '../companion/TripCompanionSection';

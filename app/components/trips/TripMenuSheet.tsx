@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../hooks/useCatalogText';
-import { useDuplicateTrip } from '../../hooks/useDuplicateTrip';
-import { useShareTrip } from '../../hooks/useShareTrip';
+import { useDuplicateTrip } from '../../hooks/trips/useDuplicateTrip';
+import { useShareTrip } from '../../hooks/trips/useShareTrip';
 import type { Trip } from '../../types/userData';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';

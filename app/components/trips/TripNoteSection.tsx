@@ -6,7 +6,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { mergeNoteDraft } from '../../domain/trips/tripNotes';
 import { useDraft } from '../../hooks/useDraft';
-import { useUpdateTrip } from '../../hooks/useUpdateTrip';
+import { useUpdateTrip } from '../../hooks/trips/useUpdateTrip';
 import { MAX_LENGTHS } from '../../types/userData';
 import { Button } from '../common/Button';
 import { SectionTitle } from '../common/SectionTitle';

@@ -4,7 +4,7 @@ import { getScenarioArtwork } from '../../../constants/artwork';
 import { useUserData } from '../../../contexts/UserDataContext';
 import { useEntryFormValue, type EntryForm } from '../../../hooks/journal/entryForm';
 import { useCatalogText } from '../../../hooks/useCatalogText';
-import { useTrip } from '../../../hooks/useTrip';
+import { useTrip } from '../../../hooks/trips/useTrip';
 import { Thumbnail } from '../../common/Artwork';
 import { Card } from '../../common/Card';
 import { ListRow } from '../../common/ListRow';
