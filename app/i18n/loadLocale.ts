@@ -4,15 +4,15 @@ import type { Locale } from './locale';
 // Metro evaluates a module on its first require, so an unused language costs nothing at launch.
 const LOCALE_LOADERS: Record<Language, () => Locale> = {
   en: () => require('./locales/en'),
-  es: () => require('./locales/en'),
-  fr: () => require('./locales/en'),
+  es: () => require('./locales/es'),
+  fr: () => require('./locales/fr'),
   de: () => require('./locales/de'),
-  it: () => require('./locales/en'),
-  pt: () => require('./locales/en'),
-  pl: () => require('./locales/en'),
-  tr: () => require('./locales/en'),
-  ja: () => require('./locales/en'),
-  zh: () => require('./locales/en'),
+  it: () => require('./locales/it'),
+  pt: () => require('./locales/pt'),
+  pl: () => require('./locales/pl'),
+  tr: () => require('./locales/tr'),
+  ja: () => require('./locales/ja'),
+  zh: () => require('./locales/zh'),
 };
 
 export function loadLocale(language: Language): Locale {

@@ -10,8 +10,17 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-// Large type grows less than body text, as it does in the systems' own apps.
-const MAX_FONT_SCALES: Partial<Record<TextPreset, number>> = { display: 1.3, title: 1.3, heading: 1.5 };
+// Large type and compact controls grow less than body text, as they do in the systems' own apps.
+const MAX_FONT_SCALES: Partial<Record<TextPreset, number>> = {
+  display: 1.3,
+  title: 1.3,
+  heading: 1.5,
+  quote: 1.6,
+  section: 1.6,
+  button: 1.5,
+  badge: 1.6,
+  overline: 1.6,
+};
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 export function AppText({
@@ -31,7 +40,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALES[preset] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
         getTextStyle(preset, language),
-        { color: colors[color] },
+        { color: colors[color], minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -37,16 +37,20 @@ export function Thumbnail({ source, size }: { source: number; size: number }) {
   );
 }
 
-const SCRIM_FADE_HEIGHT = 44;
+interface ScrimContentProps extends PropsWithChildren {
+  /** The height above the children over which the scrim fades in. */
+  fadeHeight?: number;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** White text at the bottom of a picture. The scrim grows with the text and is at least 60% behind it. */
-export function ScrimContent({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+export function ScrimContent({ fadeHeight = 44, style, children }: ScrimContentProps) {
   return (
     <View>
       <LinearGradient
         colors={[getScrimColor(0), getScrimColor(0.18), getScrimColor(0.6)]}
         locations={[0, 0.4, 1]}
-        style={{ height: SCRIM_FADE_HEIGHT }}
+        style={{ height: fadeHeight }}
       />
       <LinearGradient colors={[getScrimColor(0.6), getScrimColor(0.8)]} style={[styles.scrimContent, style]}>
         {children}

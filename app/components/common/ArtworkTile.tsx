@@ -32,7 +32,7 @@ export function ArtworkTile({ source, label, detail, isSelected, onPress, style 
       <Artwork source={source} />
       <ScrimContent>
         <Row>
-          <AppText preset="strong" color="onImage" style={styles.label}>
+          <AppText preset="strong" color="onImage" maxFontSizeMultiplier={1.6} style={styles.label}>
             {label}
           </AppText>
           {detail !== undefined && (

@@ -3,6 +3,7 @@ import { SHADOWS, type ColorName } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
 import { BUTTON_HEIGHT, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
@@ -39,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { text, fill } = VARIANT_COLORS[variant];
   const isPrimary = variant === 'primary';
   const borderRadius = isCompact ? RADII.tile + 2 : RADII.button;
@@ -58,7 +60,7 @@ export function Button({
       ]}
     >
       {isPrimary && <GradientFill name="primary" borderRadius={borderRadius} />}
-      {icon && <Icon name={icon} size={isCompact ? 16 : 19} color={text} />}
+      {icon && !isTextLarge && <Icon name={icon} size={isCompact ? 16 : 19} color={text} />}
       <AppText preset={isCompact ? 'label' : 'button'} color={text} isCentered style={styles.label}>
         {label}
       </AppText>

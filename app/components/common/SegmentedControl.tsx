@@ -3,6 +3,7 @@ import { SHADOWS } from '../../constants/colors';
 import type { IconName } from '../../constants/icons';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   onSelect,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.track }]}>
       {segments.map(({ value, label, icon }) => {
@@ -35,8 +37,14 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && { backgroundColor: colors.segment, boxShadow: SHADOWS.card },
             ]}
           >
-            {icon && <Icon name={icon} size={16} color={isSelected ? 'accent' : 'muted'} />}
-            <AppText preset="label" color={isSelected ? 'text' : 'muted'} isCentered style={styles.label}>
+            {icon && !isTextLarge && <Icon name={icon} size={16} color={isSelected ? 'accent' : 'muted'} />}
+            <AppText
+              preset="label"
+              color={isSelected ? 'text' : 'muted'}
+              isCentered
+              maxFontSizeMultiplier={1.5}
+              style={styles.label}
+            >
               {label}
             </AppText>
           </PressableScale>

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
 import { FullScreenModal } from './FullScreenModal';
 import { ThumbnailCard } from './ThumbnailCard';
 
@@ -14,6 +16,7 @@ interface SelectorCardProps {
 /** Shows the current choice, and opens the options full screen. */
 export function SelectorCard({ artwork, label, value, renderOptions }: SelectorCardProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [isOpen, setIsOpen] = useState(false);
   const closeOptions = () => setIsOpen(false);
   return (
@@ -22,7 +25,13 @@ export function SelectorCard({ artwork, label, value, renderOptions }: SelectorC
         artwork={artwork}
         overline={label}
         title={value}
-        trailing={<Badge tone="accent" label={t('companion.change')} />}
+        trailing={
+          isTextLarge ? (
+            <Icon name="chevron-down" color="accent" />
+          ) : (
+            <Badge tone="accent" label={t('companion.change')} />
+          )
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -57,7 +57,7 @@ export function StepRow({ scenarioId, step, isLast, leading, isChecked, isCompac
           >
             {heading}
           </AppText>
-          <AppText preset="caption" color="muted" style={styles.time}>
+          <AppText preset="caption" color="muted" maxFontSizeMultiplier={1.3} style={styles.time}>
             {t(`catalog.timesOfDay.${step.timeOfDay}`)}
           </AppText>
         </Row>

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -10,11 +9,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SceneId } from '../../../constants/artwork';
-import { getScrimColor } from '../../../constants/colors';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../../constants/layout';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { Row } from '../Stack';
 import { GlassSheet } from './GlassSheet';
+import { HeroScrim } from './HeroScrim';
 import { ScenicBackground } from './ScenicBackground';
 import { HEADER_HEIGHT, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -59,6 +58,7 @@ export function ScreenFrame({
   const { height: windowHeight } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
+  const [heroHeight, setHeroHeight] = useState(0);
   const scrollOffset = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
@@ -87,7 +87,11 @@ export function ScreenFrame({
 
   const spacer = (
     <View style={[styles.spacer, { height: restOffset }]}>
-      {hasHero && <Animated.View style={heroStyle}>{hero}</Animated.View>}
+      {hasHero && (
+        <Animated.View onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)} style={heroStyle}>
+          {hero}
+        </Animated.View>
+      )}
     </View>
   );
 
@@ -99,15 +103,7 @@ export function ScreenFrame({
       headerHeight={headerHeight}
       washStyle={washStyle}
     >
-      {hasHero && (
-        <Animated.View style={[styles.heroScrim, { top: contentTop - HERO_SCRIM_HEIGHT }, scrimStyle]}>
-          <LinearGradient
-            colors={HERO_SCRIM_COLORS}
-            locations={[0, 0.2, 0.42, 1]}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
-      )}
+      {hasHero && <HeroScrim contentTop={contentTop} heroHeight={heroHeight} style={scrimStyle} />}
       <ScreenHeader
         {...headerProps}
         titleStyle={titleStyle}
@@ -140,14 +136,6 @@ export function ScreenFrame({
   );
 }
 
-const HERO_SCRIM_HEIGHT = 200;
-const HERO_SCRIM_COLORS = [
-  getScrimColor(0),
-  getScrimColor(0.2),
-  getScrimColor(0.6),
-  getScrimColor(0.8),
-] as const;
-
 const styles = StyleSheet.create({
   body: {
     ...CONTENT_COLUMN,
@@ -157,13 +145,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   spacer: { justifyContent: 'flex-end', marginBottom: SPACING.xxs },
-  heroScrim: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: HERO_SCRIM_HEIGHT + RADII.sheet,
-    pointerEvents: 'none',
-  },
   footer: { borderTopWidth: 1 },
   footerContent: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.stack },
 });
