@@ -11,7 +11,7 @@ export interface HomeCity extends Coordinate {
 
 /**
  * Order is significant: the first city of a time zone is its largest, and is the one to suggest.
- * The file is evaluated on first use, so that launch does not pay for it.
+ * The file is evaluated on first use, to keep it out of the launch time.
  */
 export function getHomeCities(): HomeCity[] {
   return require('./homeCities.json');

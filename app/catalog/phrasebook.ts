@@ -57,7 +57,7 @@ export const PHRASES: Phrase[] = PHRASE_CATEGORIES.flatMap((category) =>
   PHRASE_IDS_BY_CATEGORY[category].map((id) => ({ id, category })),
 );
 
-// Each file is evaluated on first use, so that launch does not pay for the phrasebook.
+// Each file is evaluated on first use, to keep it out of the launch time.
 const TRANSLATION_LOADERS = new Map<string, () => Record<string, PhraseTranslation>>([
   ['ar', () => require('./phrases/ar.json')],
   ['bg', () => require('./phrases/bg.json')],

@@ -2,7 +2,7 @@ import { ARCHETYPE_IDS, type ArchetypeId, type Scenario } from '../types/catalog
 
 export const SCENARIO_COUNT = 780;
 
-// Each file is evaluated on first use, so that launch does not pay for the catalog.
+// Each file is evaluated on first use, to keep it out of the launch time.
 const SCENARIO_LOADERS: Record<ArchetypeId, () => Scenario[]> = {
   forestHideaway: () => require('./scenarios/forestHideaway.json'),
   mountainReset: () => require('./scenarios/mountainReset.json'),

@@ -27,7 +27,7 @@ function formatWithIntl(amount: number, locale: string, currencyCode?: string): 
   return numberFormat.format(amount / HUNDREDTHS_PER_UNIT);
 }
 
-/** `parseAmount` returns `amount` for the result. */
+/** The inverse of `validateAmount` for the same `locale`. */
 export function formatAmount(amount: number, locale: string): string {
   return formatWithIntl(amount, locale);
 }
@@ -61,29 +61,24 @@ function isGroupedInteger(text: string, locale: string): boolean {
   return GROUPED_INTEGER.test(text) && text.split(decimalSeparator).length !== 2;
 }
 
-function refuseAmount(error: AmountError): AmountResult {
+function createErrorResult(error: AmountError): AmountResult {
   return { amount: null, error };
 }
 
-/** Like `parseAmount`, with the cause of a refusal. */
+/** Parses `text` into hundredths, or returns the error. A comma or a point may precede the decimals. */
 export function validateAmount(text: string, locale: string): AmountResult {
   const amountText = normalizeAmountText(text);
-  if (amountText === '') return refuseAmount('empty');
-  if (/^[-−–] ?[\d.,]/.test(amountText)) return refuseAmount('negative');
-  if (!/\d/.test(amountText)) return refuseAmount('notANumber');
+  if (amountText === '') return createErrorResult('empty');
+  if (/^[-−–] ?[\d.,]/.test(amountText)) return createErrorResult('negative');
+  if (!/\d/.test(amountText)) return createErrorResult('notANumber');
 
   const decimalMatch = isGroupedInteger(amountText, locale) ? null : /^(.*)([.,])(\d*)$/.exec(amountText);
   const [, integerText = amountText, decimalSeparator, decimalDigits = ''] = decimalMatch ?? [];
   const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER.test(integerText);
   const isSeparatorRepeated = decimalSeparator !== undefined && integerText.includes(decimalSeparator);
-  if (!isIntegerValid || isSeparatorRepeated) return refuseAmount('notANumber');
-  if (decimalDigits.length > 2) return refuseAmount('tooManyDecimals');
+  if (!isIntegerValid || isSeparatorRepeated) return createErrorResult('notANumber');
+  if (decimalDigits.length > 2) return createErrorResult('tooManyDecimals');
 
   const amount = Number(integerText.replace(/\D/g, '') + decimalDigits.padEnd(2, '0'));
-  return amount > MAX_AMOUNT ? refuseAmount('tooLarge') : { amount, error: null };
-}
-
-/** Returns hundredths, or null when `text` is not an amount. A comma or a point may precede the decimals. */
-export function parseAmount(text: string, locale: string): number | null {
-  return validateAmount(text, locale).amount;
+  return amount > MAX_AMOUNT ? createErrorResult('tooLarge') : { amount, error: null };
 }

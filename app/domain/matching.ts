@@ -1,7 +1,9 @@
-import type { ArchetypeId, Coordinate, Level, Scenario } from '../types/catalog';
+import type { ArchetypeId, Coordinate, Scenario } from '../types/catalog';
 import type { QuizOption, QuizResult, TravelPreferences } from '../types/quiz';
+import { getCountryCode } from './countryCode';
 import { getDistanceKm } from './distance';
 import { hashText } from './hash';
+import { getLevelDistance } from './levels';
 
 export interface MatchProfile {
   result: QuizResult;
@@ -23,7 +25,6 @@ interface RankedScenario {
 
 const PRIMARY_WEIGHT = 70;
 const SECONDARY_WEIGHT = 30;
-const LEVEL_VALUES: Record<Level, number> = { low: 0, medium: 1, high: 2 };
 const DAY_COUNT_PENALTY = 2;
 /** Exceeds all other penalties combined, so that suitability for children decides first. */
 const CHILDREN_PENALTY = 7;
@@ -45,8 +46,8 @@ function getFitPenalty(
   { crowd, energy, hasChildren, dayCount }: TravelPreferences,
 ): number {
   return (
-    (crowd ? Math.abs(LEVEL_VALUES[crowd] - LEVEL_VALUES[scenario.crowd]) : 0) +
-    (energy ? Math.abs(LEVEL_VALUES[energy] - LEVEL_VALUES[scenario.energy]) : 0) +
+    (crowd ? getLevelDistance(crowd, scenario.crowd) : 0) +
+    (energy ? getLevelDistance(energy, scenario.energy) : 0) +
     (dayCount && dayCount !== scenario.idealDayCount ? DAY_COUNT_PENALTY : 0) +
     (hasChildren && !scenario.familyFriendly ? CHILDREN_PENALTY : 0)
   );
@@ -119,18 +120,18 @@ function sortBySeason(
 /** Defers a scenario that would follow its own country until another country of the same tier separates them. */
 function alternateCountries(entries: RankedScenario[]): Scenario[] {
   const scenarios: Scenario[] = [];
-  // Every deferred scenario is in `lastCountry`.
+  // Every deferred scenario is in `lastCountryCode`.
   const deferred: Scenario[] = [];
-  let lastCountry = '';
+  let lastCountryCode = '';
   let currentTier = entries[0]?.tier;
   for (const { scenario, tier } of entries) {
     if (tier !== currentTier) {
       scenarios.push(...deferred.splice(0));
       currentTier = tier;
-      lastCountry = '';
+      lastCountryCode = '';
     }
-    const country = scenario.id.slice(0, 2);
-    if (country === lastCountry) {
+    const countryCode = getCountryCode(scenario);
+    if (countryCode === lastCountryCode) {
       deferred.push(scenario);
       continue;
     }
@@ -139,7 +140,7 @@ function alternateCountries(entries: RankedScenario[]): Scenario[] {
     if (resumed) {
       scenarios.push(resumed);
     } else {
-      lastCountry = country;
+      lastCountryCode = countryCode;
     }
   }
   return scenarios.concat(deferred);

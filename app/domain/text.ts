@@ -5,3 +5,11 @@ export function sliceAtCodePoint(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return text.slice(0, isHighSurrogate(text.charCodeAt(maxLength - 1)) ? maxLength - 1 : maxLength);
 }
+
+export function fitsLength(text: string, maxLength: number): boolean {
+  return text.trim().length <= maxLength;
+}
+
+export function isValidName(text: string, maxLength: number): boolean {
+  return text.trim() !== '' && fitsLength(text, maxLength);
+}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatAmount, formatMoney, parseAmount, validateAmount } from '../../app/domain/amount';
+import { formatAmount, formatMoney, validateAmount } from '../../app/domain/amount';
 import { getLocaleTag } from '../../app/domain/language';
 import { LANGUAGES } from '../../app/types/language';
 import { MAX_AMOUNT } from '../../app/types/userData';
@@ -20,7 +20,9 @@ const amounts = fc.oneof(
   fc.integer({ min: 0, max: 20_000 }).map((units) => units * 100),
 );
 
-describe('parseAmount', () => {
+const parseAmount = (text, locale) => validateAmount(text, locale).amount;
+
+describe('validateAmount: the amount', () => {
   it.each(LOCALES)('accepts a decimal comma and a decimal point in %s', (locale) => {
     expect([parseAmount('39,99', locale), parseAmount('39.99', locale)]).toEqual([3999, 3999]);
   });
@@ -58,7 +60,7 @@ describe('parseAmount', () => {
   });
 });
 
-describe('validateAmount', () => {
+describe('validateAmount: the error', () => {
   it.each([
     [' ', 'en', 'empty'],
     ['-5', 'en', 'negative'],
@@ -74,13 +76,13 @@ describe('validateAmount', () => {
     ['1,200', 'de', 'tooManyDecimals'],
     ['0,200', 'en', 'tooManyDecimals'],
     ['1000000000', 'en', 'tooLarge'],
-  ])('refuses "%s" in %s with the cause %s', (text, locale, expected) => {
+  ])('rejects "%s" in %s with the error %s', (text, locale, expected) => {
     expect(validateAmount(text, locale).error).toBe(expected);
   });
 });
 
 describe('formatAmount', () => {
-  it.each(LOCALES)('round-trips through parseAmount in %s', (locale) => {
+  it.each(LOCALES)('round-trips through validateAmount in %s', (locale) => {
     const property = fc.property(
       amounts,
       (amount) => parseAmount(formatAmount(amount, locale), locale) === amount,

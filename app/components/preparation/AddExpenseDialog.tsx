@@ -26,7 +26,7 @@ export function AddExpenseDialog({ tripId, onClose }: AddExpenseDialogProps) {
     <Dialog
       title={t('preparation.expense.title')}
       confirmLabel={t('preparation.expense.confirm')}
-      onConfirm={form.submit}
+      onConfirm={form.submitForm}
       onCancel={form.discardDraft}
       onClose={onClose}
     >

@@ -36,7 +36,7 @@ export function AddItemsField({ tripId, list }: ChecklistId) {
     setError(null);
   }
 
-  async function submit() {
+  async function submitItems() {
     const candidates = parseItemLines(text);
     const listItems = getListItems(repository.getSnapshot().data.checklist, { tripId, list });
     const newError = validateNewItems(candidates, listItems, getLabel);
@@ -59,7 +59,7 @@ export function AddItemsField({ tripId, list }: ChecklistId) {
             placeholder={label}
             value={text}
             onChangeText={changeText}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitItems}
             style={styles.input}
           />
         </Column>
@@ -67,7 +67,7 @@ export function AddItemsField({ tripId, list }: ChecklistId) {
           icon="add"
           variant="primary"
           accessibilityLabel={t('preparation.checklist.add')}
-          onPress={submit}
+          onPress={submitItems}
         />
       </Row>
       {error && (

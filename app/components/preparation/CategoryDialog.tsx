@@ -33,7 +33,7 @@ export function CategoryDialog({ tripId, category, onClose }: CategoryDialogProp
     <Dialog
       title={category ? t('preparation.budget.editCategory') : t('preparation.budget.addCategory')}
       confirmLabel={t('common.save')}
-      onConfirm={form.submit}
+      onConfirm={form.submitForm}
       onCancel={form.discardDraft}
       onClose={onClose}
     >

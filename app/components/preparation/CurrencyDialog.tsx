@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { replaceCurrency } from '../../domain/preparation/budget';
-import { fitsLength } from '../../domain/preparation/forms';
+import { fitsLength } from '../../domain/text';
 import { useDraft } from '../../hooks/useDraft';
 import { useSilentSave } from '../../hooks/useSave';
 import { MAX_LENGTHS } from '../../types/userData';

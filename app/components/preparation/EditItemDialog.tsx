@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { SPACING } from '../../constants/layout';
 import { updateItem } from '../../domain/preparation/checklist';
-import { getNameToStore, isValidName } from '../../domain/preparation/forms';
+import { getNameToStore } from '../../domain/preparation/forms';
+import { isValidName } from '../../domain/text';
 import { useItemLabel } from '../../hooks/preparation/useChecklist';
 import { useDraft } from '../../hooks/useDraft';
 import { useSilentSave } from '../../hooks/useSave';
@@ -40,7 +41,7 @@ export function EditItemDialog({ item, onClose }: EditItemDialogProps) {
     return isSaved;
   }
 
-  function submit() {
+  function submitForm() {
     setIsSubmitted(true);
     return isNameValid ? saveItem() : undefined;
   }
@@ -49,7 +50,7 @@ export function EditItemDialog({ item, onClose }: EditItemDialogProps) {
     <Dialog
       title={t('preparation.checklist.editTitle')}
       confirmLabel={t('common.save')}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onCancel={discardDraft}
       onClose={onClose}
     >

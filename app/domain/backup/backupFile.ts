@@ -57,7 +57,7 @@ export function parseBackup(fileText: string): { backup: Backup } | { fault: Bac
   return { backup: { exportedAt: result.output.exportedAt, data: result.output.data } };
 }
 
-/** Returns a fault instead of text that Restore would refuse. */
+/** Returns a fault instead of text that `parseBackup` would reject. */
 export function serializeBackup(backup: Backup): { text: string } | { fault: BackupFault } {
   const document = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION, ...backup };
   // Escaped, a replacement character in the user's own text is distinct from a decoding error.

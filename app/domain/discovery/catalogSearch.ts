@@ -1,6 +1,6 @@
 import type { ArchetypeId, PointOfInterest, Scenario, ScenarioText } from '../../types/catalog';
 import { matchesQuery } from '../search';
-import { getCountryCode } from './countryCode';
+import { getCountryCode } from '../countryCode';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 
 /** One language's names by id. An untranslated name is absent. */

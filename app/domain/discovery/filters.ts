@@ -1,5 +1,5 @@
 import type { ArchetypeId, IdealDayCount, Level, Scenario } from '../../types/catalog';
-import { getCountryCode } from './countryCode';
+import { getCountryCode } from '../countryCode';
 import { getPeriodMonths, isInSeason, type LocalCalendar, type TravelPeriod } from './seasons';
 
 /** A continent or a single country. */

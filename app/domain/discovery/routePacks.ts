@@ -1,7 +1,7 @@
 import type { ArchetypeId, Coordinate, Scenario } from '../../types/catalog';
 import { getDistanceKm } from '../distance';
 import { hashText } from '../hash';
-import { getCountryCode } from './countryCode';
+import { getCountryCode } from '../countryCode';
 import { orderStops, sortByDistance } from './routeOrder';
 import { isInSeason } from './seasons';
 

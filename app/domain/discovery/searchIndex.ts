@@ -1,9 +1,8 @@
 import { containsAllTerms, getSearchTerms, normalizeSearchText } from '../search';
 
 export interface SearchFields {
-  /** What the item is called. */
   names: string[];
-  /** Where it is. */
+  /** Country and region names. */
   locations: string[];
   details: string[];
 }

@@ -1,5 +1,6 @@
-import { LEVELS, type ArchetypeId, type Level, type Scenario } from '../../types/catalog';
+import { type ArchetypeId, type Level, type Scenario } from '../../types/catalog';
 import type { VariantKind } from '../../types/plan';
+import { getLevelDistance } from '../levels';
 import { rankScenarios, type RankingContext } from '../matching';
 import { hasArchetype } from './lists';
 import { isInHomeCity } from './scope';
@@ -36,7 +37,7 @@ function getPenalty(scenario: Scenario, { archetypeId, energy }: WeekendRequest,
   return (
     (isInSeason(scenario, [month]) ? 0 : PENALTIES.outOfSeason) +
     (scenario.archetypeId === archetypeId ? 0 : PENALTIES.secondaryArchetype) +
-    PENALTIES.perEnergyLevel * Math.abs(LEVELS.indexOf(scenario.energy) - LEVELS.indexOf(energy)) +
+    PENALTIES.perEnergyLevel * getLevelDistance(scenario.energy, energy) +
     (scenario.idealDayCount === 2 ? 0 : PENALTIES.otherLength)
   );
 }

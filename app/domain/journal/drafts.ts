@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { entryDraftSchema, type EntryDraft } from '../../types/journal';
 import { MAX_LENGTHS, type JournalEntry } from '../../types/userData';
 import { parseJson } from '../json';
+import { fitsLength } from '../text';
 
 export const ENTRY_DRAFT_ID_PREFIX = 'entry:';
 
@@ -41,7 +42,7 @@ export function hasEntryText(draft: EntryDraft): boolean {
   return draft.title.trim() !== '' || draft.body.trim() !== '';
 }
 
-/** Without `savedEntry`, only text counts as a change, so a blank form leaves no draft behind. */
+/** Without `savedEntry`, only text counts as a change, so a blank form stores no draft. */
 export function hasUnsavedChanges(draft: EntryDraft, savedEntry: JournalEntry | undefined): boolean {
   if (!savedEntry) return hasEntryText(draft);
   return EDITABLE_FIELDS.some((field) => draft[field] !== savedEntry[field]);
@@ -49,8 +50,8 @@ export function hasUnsavedChanges(draft: EntryDraft, savedEntry: JournalEntry | 
 
 /** Returns the first field that prevents saving. An entry with no text at all is reported as `body`. */
 export function findInvalidField(draft: EntryDraft): 'title' | 'body' | null {
-  if (draft.title.trim().length > MAX_LENGTHS.entryTitle) return 'title';
-  if (draft.body.trim().length > MAX_LENGTHS.entryBody || !hasEntryText(draft)) return 'body';
+  if (!fitsLength(draft.title, MAX_LENGTHS.entryTitle)) return 'title';
+  if (!fitsLength(draft.body, MAX_LENGTHS.entryBody) || !hasEntryText(draft)) return 'body';
   return null;
 }
 

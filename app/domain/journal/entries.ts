@@ -1,5 +1,6 @@
 import type { EntryDraft } from '../../types/journal';
 import type { ChangeContext, JournalEntry, UserData, UserDataChange } from '../../types/userData';
+import { upsertRecord } from '../records';
 import { sliceAtCodePoint } from '../text';
 import { findInvalidField } from './drafts';
 
@@ -31,11 +32,7 @@ export function saveEntry(data: UserData, draft: EntryDraft, context: ChangeCont
     createdAt: savedEntry?.createdAt ?? context.now,
     updatedAt: context.now,
   };
-  return {
-    journal: savedEntry
-      ? data.journal.map((other) => (other === savedEntry ? entry : other))
-      : [...data.journal, entry],
-  };
+  return { journal: upsertRecord(data.journal, entry) };
 }
 
 export function deleteEntry(data: UserData, entryId: string): UserDataChange {

@@ -1,5 +1,6 @@
 import type { DishCategory, Scenario } from '../../types/catalog';
 import type { TimeOfDay } from '../../types/plan';
+import { getCountryCode } from '../countryCode';
 
 export interface Dish {
   name: string;
@@ -18,7 +19,7 @@ const MEAL_CATEGORIES: DishCategory[] = [
   'vegetable',
   'meal',
 ];
-const PASTA_COUNTRY_PREFIXES = ['it', 'mt', 'gr', 'hr', 'si', 'fr', 'es', 'ch', 'tr', 'ar', 'br', 'uy'];
+const PASTA_COUNTRY_CODES = ['IT', 'MT', 'GR', 'HR', 'SI', 'FR', 'ES', 'CH', 'TR', 'AR', 'BR', 'UY'];
 const MEAL_TIMES: TimeOfDay[] = ['midday', 'evening'];
 
 /** Extra sentences for the categories that a destination most often has twice. */
@@ -29,10 +30,10 @@ const REPEAT_SENTENCE_IDS: Partial<Record<DishCategory, string[]>> = {
 /** Used when other dishes have taken all sentences of a category. */
 const FALLBACK_SENTENCE_IDS = ['dishAskLocally', 'dishOneMore'];
 
-export function getDishes({ id, dishes, dishCategories }: Scenario): Dish[] {
-  const isPastaCountry = PASTA_COUNTRY_PREFIXES.includes(id.slice(0, 2));
-  return dishes.map((name, index) => {
-    const category = dishCategories[index] ?? 'meal';
+export function getDishes(scenario: Scenario): Dish[] {
+  const isPastaCountry = PASTA_COUNTRY_CODES.includes(getCountryCode(scenario));
+  return scenario.dishes.map((name, index) => {
+    const category = scenario.dishCategories[index] ?? 'meal';
     return { name, category, sentencePrefix: category === 'noodles' && isPastaCountry ? 'pasta' : category };
   });
 }

@@ -1,5 +1,6 @@
 import type { PointCategory, PointOfInterest } from '../../types/catalog';
 import {
+  getLightPoints,
   hasFullDayVisit,
   outlineSightseeingDay,
   type DayOutline,
@@ -63,11 +64,6 @@ function outlineRestDay(visits: Visit[]): DayOutline {
     fillerTimes: ['afternoon', 'evening'],
     titleId: 'rest',
   };
-}
-
-/** Returns the points that are light enough for a travel day. */
-function getLightPoints(points: PointOfInterest[]): PointOfInterest[] {
-  return points.filter((point) => point.effort !== 'high' && point.duration !== 'fullDay');
 }
 
 export function outlineOneDay(points: PointOfInterest[]): PlanOutline {

@@ -40,3 +40,8 @@ export function outlineSightseeingDay(visits: Visit[]): DayOutline {
         fillerTimes: ['morning', 'afternoon', 'evening'],
       };
 }
+
+/** Returns the points that take neither high effort nor a full day. */
+export function getLightPoints(points: PointOfInterest[]): PointOfInterest[] {
+  return points.filter((point) => point.effort !== 'high' && point.duration !== 'fullDay');
+}

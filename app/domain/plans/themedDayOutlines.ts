@@ -1,5 +1,5 @@
 import type { PointCategory, PointOfInterest } from '../../types/catalog';
-import type { PlanOutline } from './outline';
+import { getLightPoints, type PlanOutline } from './outline';
 import { createScheduler, FULL_DAY_LIMITS, type DayLimits } from './scheduler';
 import { isOpenAtTwilight } from './visitTimes';
 
@@ -49,9 +49,7 @@ export function outlineRainyDay(points: PointOfInterest[]): PlanOutline {
 
 export function outlinePhotoWalk(points: PointOfInterest[]): PlanOutline {
   const scheduler = createScheduler(points);
-  const walkablePoints = points.filter(
-    (point) => point.effort !== 'high' && point.duration !== 'fullDay' && point.category !== 'memorial',
-  );
+  const walkablePoints = getLightPoints(points).filter((point) => point.category !== 'memorial');
   const photoPoints = walkablePoints.filter((point) => point.tags.includes('photo'));
   const twilightPoints = [...photoPoints, ...walkablePoints].filter(isOpenAtTwilight);
   const viewpoints = twilightPoints.filter((point) => point.category === 'viewpoint');
@@ -85,12 +83,12 @@ export function outlinePhotoWalk(points: PointOfInterest[]): PlanOutline {
 }
 
 export function outlineFoodDay(points: PointOfInterest[], dishCount: number): PlanOutline {
-  const easyPoints = points.filter((point) => point.effort !== 'high' && point.duration !== 'fullDay');
+  const lightPoints = getLightPoints(points);
   const foodPoints = [
-    ...easyPoints.filter((point) => point.category === 'market'),
-    ...easyPoints.filter((point) => point.category === 'vineyard'),
+    ...lightPoints.filter((point) => point.category === 'market'),
+    ...lightPoints.filter((point) => point.category === 'vineyard'),
   ];
-  const strollPoints = easyPoints.filter(
+  const strollPoints = lightPoints.filter(
     (point) =>
       point.effort === 'low' && STROLL_CATEGORIES.includes(point.category) && !point.tags.includes('evening'),
   );

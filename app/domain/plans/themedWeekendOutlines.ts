@@ -1,4 +1,5 @@
-import type { Level, PointOfInterest } from '../../types/catalog';
+import type { PointOfInterest } from '../../types/catalog';
+import { LEVEL_RANKS } from '../levels';
 import {
   hasFullDayVisit,
   outlineSightseeingDay,
@@ -40,8 +41,6 @@ const FAMILY_LIMITS: DayLimits = {
   maxIndexDistance: 3,
 };
 
-const EFFORT_RANKS: Record<Level, number> = { low: 0, medium: 1, high: 2 };
-
 /** Schedules two days, and gives the second its first visit before the first takes any more. */
 function scheduleTwoDays(
   scheduler: Scheduler,
@@ -49,8 +48,8 @@ function scheduleTwoDays(
   limits: DayLimits,
 ): [Visit[], Visit[]] {
   const firstVisits = scheduler.startDay(candidates, limits);
-  const hasPointsToSpare = candidates.length > limits.maxVisitCount + 1;
-  if (hasPointsToSpare) {
+  const hasSurplusPoints = candidates.length > limits.maxVisitCount + 1;
+  if (hasSurplusPoints) {
     return [scheduler.extendDay(firstVisits, candidates, limits), scheduler.scheduleDay(candidates, limits)];
   }
   const secondVisits = scheduler.startDay(candidates, limits);
@@ -76,7 +75,7 @@ export function outlineLowEnergy(points: PointOfInterest[]): PlanOutline {
 
 function compareDemand(first: PointOfInterest, second: PointOfInterest): number {
   return (
-    EFFORT_RANKS[second.effort] - EFFORT_RANKS[first.effort] ||
+    LEVEL_RANKS[second.effort] - LEVEL_RANKS[first.effort] ||
     Number(first.tags.includes('indoor')) - Number(second.tags.includes('indoor')) ||
     DURATION_LOADS[second.duration] - DURATION_LOADS[first.duration]
   );

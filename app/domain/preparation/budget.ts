@@ -1,7 +1,7 @@
 import type { BudgetCategory, ChangeContext, UserData, UserDataChange } from '../../types/userData';
 import { normalizeCurrency } from '../amount';
-import { getTripRecords } from '../trips/tripRecords';
-import { hasTrip, upsertRecord } from './records';
+import { getTripRecords, hasTrip } from '../trips/tripRecords';
+import { upsertRecord } from '../records';
 
 /** Keys of `preparation.suggestions`. Categories store them as `nameId`, so an id never changes. */
 export const SUGGESTION_IDS = ['stay', 'transport', 'food', 'activities', 'shopping', 'other'] as const;
@@ -50,7 +50,7 @@ export function createEmptyCategory(
   return { ...fields, name: null, planned: 0, spent: 0 };
 }
 
-/** `index` is the position of a category that is not stored. A category of a deleted trip changes nothing. */
+/** A new category is inserted at `index`, by default last. A category of a deleted trip changes nothing. */
 export function saveCategory(
   data: UserData,
   fields: CategoryFields,
@@ -72,7 +72,7 @@ export function addSuggestedCategory(
   return saveCategory(data, createEmptyCategory({ ...fields, id: context.createId() }), context);
 }
 
-/** Raises the spent amount of `category`, and creates the category if it is not stored. */
+/** Increases the spent amount of `category`, and creates the category if it is not stored. */
 export function addExpense(
   data: UserData,
   category: CategoryFields,
@@ -102,7 +102,7 @@ export function replaceCurrency(
   };
 }
 
-/** The part of `planned` that is spent. Spending without a plan counts as all of it. */
+/** Returns `spent / planned`, capped at 1. Any spending with a `planned` of 0 gives 1. */
 export function getSpentFraction({ planned, spent }: { planned: number; spent: number }): number {
   return spent === 0 ? 0 : spent / Math.max(planned, spent);
 }

@@ -7,8 +7,8 @@ import {
   type UserData,
   type UserDataChange,
 } from '../../types/userData';
-import { getTripRecords } from '../trips/tripRecords';
-import { hasTrip, upsertRecord } from './records';
+import { getTripRecords, hasTrip } from '../trips/tripRecords';
+import { upsertRecord } from '../records';
 
 export interface ChecklistId {
   tripId: string;
@@ -105,7 +105,7 @@ export function deleteItem(data: UserData, itemId: string): UserDataChange {
   return { checklist: data.checklist.filter(({ id }) => id !== itemId) };
 }
 
-/** Puts a deleted item back at `index` of the collection, unless its trip has been deleted since. */
+/** Reinserts a deleted item at `index` of the collection, unless its trip has been deleted since. */
 export function restoreItem(
   data: UserData,
   item: ChecklistItem,

@@ -1,14 +1,6 @@
 import { MAX_AMOUNT } from '../../types/userData';
 import { validateAmount, type AmountResult } from '../amount';
 
-export function fitsLength(text: string, maxLength: number): boolean {
-  return text.trim().length <= maxLength;
-}
-
-export function isValidName(text: string, maxLength: number): boolean {
-  return text.trim() !== '' && fitsLength(text, maxLength);
-}
-
 /** Returns the user's text to store. An unchanged built-in name stays null, so it follows the language. */
 export function getNameToStore(text: string, builtInName: string): string | null {
   return text.trim() === builtInName ? null : text.trim();

@@ -1,5 +1,5 @@
 import type { ChangeContext, Trip, UserData, UserDataChange } from '../../types/userData';
-import { getTripRecords } from './tripRecords';
+import { getTripRecords, hasTrip } from './tripRecords';
 
 /** Changes nothing when a trip with `copy.id` exists, so a double tap or a retry makes one copy. */
 export function duplicateTrip(
@@ -9,7 +9,7 @@ export function duplicateTrip(
   context: ChangeContext,
 ): UserDataChange {
   const original = data.trips.find((trip) => trip.id === tripId);
-  if (!original || data.trips.some((trip) => trip.id === copy.id)) return {};
+  if (!original || hasTrip(data, copy.id)) return {};
 
   const tripCopy: Trip = {
     ...original,

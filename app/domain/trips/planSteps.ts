@@ -1,6 +1,7 @@
 // Each function returns trip fields for updateTrip, with steps ordered by day and time of day.
 import { TIMES_OF_DAY } from '../../types/plan';
 import type { Trip, TripStep } from '../../types/userData';
+import { upsertRecord } from '../records';
 
 type PlanFields = Pick<Trip, 'steps' | 'isPlanEdited'>;
 export type MoveDirection = 'earlier' | 'later';
@@ -23,12 +24,8 @@ export function setStepChecked(trip: Trip, stepId: string, checked: boolean): Pi
 
 /** Replaces the step with the same id, else inserts at `insertIndex`. A `day` past the plan becomes its last day. */
 export function upsertStep(trip: Trip, step: TripStep, insertIndex = trip.steps.length): PlanFields {
-  const steps = [...trip.steps];
   const savedStep = { ...step, day: Math.max(1, Math.min(step.day, trip.dayTitleIds.length)) };
-  const existingIndex = steps.findIndex(({ id }) => id === step.id);
-  if (existingIndex === -1) steps.splice(insertIndex, 0, savedStep);
-  else steps[existingIndex] = savedStep;
-  return createEditedPlan(steps);
+  return createEditedPlan(upsertRecord(trip.steps, savedStep, insertIndex));
 }
 
 export function deleteStep(trip: Trip, stepId: string): PlanFields {

@@ -20,7 +20,7 @@ function getHeadingKey({ heading }: TripStep): string {
 
 /**
  * Replaces the trip's steps with the original plan of `variantKind`; its current variant resets the plan.
- * A ticked step that is in both plans stays ticked. The checklists gain the seeds that only the new
+ * A checked step that is in both plans stays checked. The checklists gain the seeds that only the new
  * variant has, so an item that the user deleted does not return.
  */
 export function replacePlan(

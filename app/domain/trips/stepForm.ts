@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { TIMES_OF_DAY } from '../../types/plan';
 import { MAX_LENGTHS, type TripStep } from '../../types/userData';
+import { fitsLength, isValidName } from '../text';
 
 export const stepFormSchema = v.object({
   stepId: v.string(),
@@ -19,11 +20,8 @@ interface DisplayedStep {
 }
 
 export function isStepFormValid(form: StepForm): boolean {
-  const headingLength = form.heading.trim().length;
   return (
-    headingLength > 0 &&
-    headingLength <= MAX_LENGTHS.stepHeading &&
-    form.description.trim().length <= MAX_LENGTHS.stepNote
+    isValidName(form.heading, MAX_LENGTHS.stepHeading) && fitsLength(form.description, MAX_LENGTHS.stepNote)
   );
 }
 

@@ -1,3 +1,5 @@
+import type { UserData } from '../../types/userData';
+
 const NO_RECORDS: never[] = [];
 const indexCache = new WeakMap<object, Map<string | null, unknown[]>>();
 
@@ -20,4 +22,8 @@ export function getTripRecords<TripRecord extends { tripId: string | null }>(
     indexCache.set(records, index);
   }
   return index.get(tripId) ?? NO_RECORDS;
+}
+
+export function hasTrip(data: UserData, tripId: string): boolean {
+  return data.trips.some((trip) => trip.id === tripId);
 }

@@ -29,10 +29,10 @@ export function useDeleteCategory(): (category: BudgetCategory) => Promise<void>
   return async (category) => {
     const index = repository.getSnapshot().data.budget.findIndex(({ id }) => id === category.id);
     if (index === -1 || !(await save((data) => deleteCategory(data, category.id)))) return;
-    const undo = () => void save((data, context) => saveCategory(data, category, context, index));
+    const undoDeletion = () => void save((data, context) => saveCategory(data, category, context, index));
     showToast({
       message: t('preparation.deleted', { name: getCategoryName(category) }),
-      action: { label: t('common.undo'), onPress: undo },
+      action: { label: t('common.undo'), onPress: undoDeletion },
     });
   };
 }

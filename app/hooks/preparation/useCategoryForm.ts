@@ -5,12 +5,8 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatAmount } from '../../domain/amount';
 import { createEmptyCategory, saveCategory, type CategoryFields } from '../../domain/preparation/budget';
-import {
-  fitsLength,
-  getNameToStore,
-  isValidName,
-  validateOptionalAmount,
-} from '../../domain/preparation/forms';
+import { getNameToStore, validateOptionalAmount } from '../../domain/preparation/forms';
+import { fitsLength, isValidName } from '../../domain/text';
 import { MAX_LENGTHS, type BudgetCategory } from '../../types/userData';
 import { useAmountText } from './useAmountText';
 import { useBudget, useCategoryName } from './useBudget';
@@ -62,7 +58,7 @@ export function useCategoryForm(tripId: string, storedCategory?: BudgetCategory)
     return isSaved;
   }
 
-  function submit() {
+  function submitForm() {
     setIsSubmitted(true);
     if (!isNameValid || planned.error || spent.error || !fitsLength(value.currency, MAX_LENGTHS.currency)) {
       return undefined;
@@ -83,6 +79,6 @@ export function useCategoryForm(tripId: string, storedCategory?: BudgetCategory)
     spentError: isSubmitted ? getAmountErrorText(spent.error) : undefined,
     setFields: (fields: Partial<typeof value>) => draft.setValue({ ...draft.value, ...fields }),
     discardDraft: draft.discardDraft,
-    submit,
+    submitForm,
   };
 }

@@ -13,7 +13,7 @@ import {
   type GetItemLabel,
   type NewItem,
 } from '../../domain/preparation/checklist';
-import { hasSameIds } from '../../domain/preparation/records';
+import { hasSameIds } from '../../domain/records';
 import { getTripRecords } from '../../domain/trips/tripRecords';
 import type { ChecklistItem } from '../../types/userData';
 import { useCatalogText } from '../useCatalogText';
@@ -37,7 +37,7 @@ export function useChecklistItem(tripId: string, itemId: string): ChecklistItem 
 }
 
 /**
- * The items that decide the order of the rows. An addition or deletion applies at once. A tick applies
+ * The items that decide the order of the rows. An addition or deletion applies at once. A toggle applies
  * REGROUP_DELAY_MS after the last one, so that no row moves between two quick taps.
  */
 export function useDebouncedTripItems(tripId: string): ChecklistItem[] {
@@ -57,7 +57,7 @@ export function useItemChecked(item: ChecklistItem): [boolean, (checked: boolean
   );
 }
 
-/** The returned function resolves to true once the items are stored, and then says how many were new. */
+/** The returned function resolves to true once the items are stored, and shows their count in a toast. */
 export function useAddItems(checklistId: ChecklistId): (candidates: NewItem[]) => Promise<boolean> {
   const { t } = useTranslation();
   const repository = useRepository();
@@ -83,10 +83,10 @@ export function useDeleteItem(): (item: ChecklistItem) => Promise<void> {
   return async (item) => {
     const index = repository.getSnapshot().data.checklist.findIndex(({ id }) => id === item.id);
     if (index === -1 || !(await save((data) => deleteItem(data, item.id)))) return;
-    const undo = () => void save((data, context) => restoreItem(data, item, index, context));
+    const undoDeletion = () => void save((data, context) => restoreItem(data, item, index, context));
     showToast({
       message: t('preparation.deleted', { name: getLabel(item) }),
-      action: { label: t('common.undo'), onPress: undo },
+      action: { label: t('common.undo'), onPress: undoDeletion },
     });
   };
 }

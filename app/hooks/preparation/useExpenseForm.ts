@@ -11,7 +11,8 @@ import {
   getUnusedSuggestionIds,
   type CategoryFields,
 } from '../../domain/preparation/budget';
-import { fitsLength, validateExpense } from '../../domain/preparation/forms';
+import { validateExpense } from '../../domain/preparation/forms';
+import { fitsLength } from '../../domain/text';
 import { MAX_LENGTHS } from '../../types/userData';
 import { useAmountText } from './useAmountText';
 import { useBudget, useCategoryName } from './useBudget';
@@ -69,7 +70,7 @@ export function useExpenseForm(tripId: string) {
     return true;
   }
 
-  function submit() {
+  function submitForm() {
     setIsSubmitted(true);
     if (amount === null || !fitsLength(category.currency, MAX_LENGTHS.currency)) return undefined;
     return saveExpense(category, amount);
@@ -89,6 +90,6 @@ export function useExpenseForm(tripId: string) {
           }),
     setFields: (fields: Partial<typeof value>) => setValue({ ...value, ...fields }),
     discardDraft,
-    submit,
+    submitForm,
   };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { TripAudit } from '../../domain/preparation/audit';
 import { READINESS_WEIGHTS, type ReadinessPart } from '../../domain/trips/readiness';
 
-/** The returned function says what a missing part needs and how many points it adds. */
+/** The returned function gives the title of a missing part, and a subtitle with its unearned points. */
 export function useMissingPartText(audit: TripAudit) {
   const { t } = useTranslation();
 

@@ -1,9 +1,3 @@
-import type { UserData } from '../../types/userData';
-
-export function hasTrip(data: UserData, tripId: string): boolean {
-  return data.trips.some((trip) => trip.id === tripId);
-}
-
 /** Replaces the record that has the id of `record`. Without one, inserts `record` at `index`. */
 export function upsertRecord<StoredRecord extends { id: string }>(
   records: StoredRecord[],
