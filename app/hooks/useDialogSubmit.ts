@@ -1,19 +1,19 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useTaskLock } from './useTaskLock';
 
-/** Runs `confirm` once at a time, so that a double tap saves once. */
-export function useDialogSubmit(confirm: () => Promise<boolean> | undefined, close: () => void) {
-  const isSubmitting = useRef(false);
+/** `onConfirm` resolves to whether it saved, or returns undefined when the form is invalid. */
+export function useDialogSubmit(onConfirm: () => Promise<boolean> | undefined, onClose: () => void) {
+  const runWithLock = useTaskLock();
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function submit() {
-    if (isSubmitting.current) return;
-    isSubmitting.current = true;
-    setHasFailed(false);
-    const isSaved = await confirm();
-    isSubmitting.current = false;
-    if (isSaved) close();
-    else setHasFailed(isSaved === false);
+  function submitDialog() {
+    return runWithLock(async () => {
+      setHasFailed(false);
+      const isSaved = await onConfirm();
+      if (isSaved) onClose();
+      else setHasFailed(isSaved === false);
+    });
   }
 
-  return { submit, hasFailed };
+  return { submitDialog, hasFailed };
 }

@@ -6,7 +6,7 @@ import type { ChangeContext, UserData, UserDataChange } from '../types/userData'
 
 export type Operation = (data: UserData, context: ChangeContext) => UserDataChange;
 
-/** Resolves to true once the change is stored, and to false when nothing was changed by a failed write. */
+/** Resolves to true once the change is stored, and to false after a failed write, which changes nothing. */
 type Save = (operation: Operation) => Promise<boolean>;
 
 /** For a dialog, which covers the toast and shows the failure itself. */

@@ -17,7 +17,7 @@ export function useStorageFault(): StorageFault {
   const manifestFault = useRepositorySnapshot((snapshot) => snapshot.manifestFault);
   const documentFaults = useRepositorySnapshot((snapshot) => snapshot.documentFaults);
 
-  const reload = () => void repository.load();
+  const reloadRepository = () => void repository.load();
   const replaceDamagedDocuments = () =>
     void repository
       .replaceDamagedDocuments()
@@ -25,11 +25,11 @@ export function useStorageFault(): StorageFault {
 
   if (manifestFault) {
     const fault = manifestFault === 'newerFormat' ? 'newerFormat' : 'unreadableManifest';
-    return { fault, collectionNames: [], resolveFault: reload };
+    return { fault, collectionNames: [], resolveFault: reloadRepository };
   }
   const unreadableNames = COLLECTION_NAMES.filter((name) => documentFaults[name] === 'unreadable');
   if (unreadableNames.length > 0)
-    return { fault: 'unreadable', collectionNames: unreadableNames, resolveFault: reload };
+    return { fault: 'unreadable', collectionNames: unreadableNames, resolveFault: reloadRepository };
 
   const damagedNames = COLLECTION_NAMES.filter((name) => documentFaults[name] === 'damaged');
   return {

@@ -44,7 +44,7 @@ export function Dialog({
   const { t } = useTranslation();
   const { colors, isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
-  const { submit, hasFailed } = useDialogSubmit(onConfirm, onClose);
+  const { submitDialog, hasFailed } = useDialogSubmit(onConfirm, onClose);
 
   function cancel() {
     onCancel?.();
@@ -80,7 +80,7 @@ export function Dialog({
               {hasFailed && <ErrorText message={t('common.saveFailed')} />}
               <Row isWrapping gap={SPACING.md}>
                 <Button label={t('common.cancel')} variant="neutral" onPress={cancel} style={styles.button} />
-                <Button label={confirmLabel} onPress={submit} style={styles.button} />
+                <Button label={confirmLabel} onPress={submitDialog} style={styles.button} />
               </Row>
             </Column>
           </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/settings/useSetting';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { SwitchRow } from './SwitchRow';

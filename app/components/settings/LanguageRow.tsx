@@ -6,7 +6,7 @@ import { RADII, SPACING } from '../../constants/layout';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getDeviceLanguage } from '../../domain/language';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/settings/useSetting';
 import { LANGUAGES, type Language } from '../../types/language';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BACKGROUNDS } from '../../constants/artwork';
 import { RADII, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/settings/useSetting';
 import { THEME_SETTINGS, type Settings } from '../../types/userData';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';

@@ -42,7 +42,7 @@ export class EntryForm {
     this.listeners.forEach((listener) => listener());
   }
 
-  /** Returns the function that puts the removed draft back. */
+  /** Returns the function that restores the removed draft. */
   removeDraft(): () => void {
     const text = this.drafts.get(this.draftId);
     this.drafts.remove(this.draftId);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useShowToast, type Toast } from '../../contexts/ToastContext';
 import { deleteEntry, restoreEntry, saveEntry } from '../../domain/journal/entries';
 import type { JournalEntry } from '../../types/userData';
 import { useSave, type Operation } from '../useSave';
+import { useTaskLock } from '../useTaskLock';
 import type { EntryForm } from './entryForm';
 
 /** Each action closes the editor when it succeeds. After a failed write the form and its draft stay. */
@@ -14,16 +14,16 @@ export function useEntryActions(form: EntryForm) {
   const navigation = useNavigation();
   const save = useSave();
   const showToast = useShowToast();
-  const isWriting = useRef(false);
+  const runWithLock = useTaskLock();
 
   /** Resolves to false, without writing, for the second tap of a double tap. */
   async function saveOnce(operation: Operation): Promise<boolean> {
-    if (isWriting.current || !navigation.isFocused()) return false;
-    isWriting.current = true;
-    Keyboard.dismiss();
-    const isSaved = await save(operation);
-    isWriting.current = false;
-    return isSaved;
+    if (!navigation.isFocused()) return false;
+    const isSaved = await runWithLock(() => {
+      Keyboard.dismiss();
+      return save(operation);
+    });
+    return isSaved ?? false;
   }
 
   function closeEditor(toast: Toast) {
@@ -42,11 +42,14 @@ export function useEntryActions(form: EntryForm) {
   async function removeEntry(entry: JournalEntry) {
     if (!(await saveOnce((data) => deleteEntry(data, entry.id)))) return;
     const restoreDraft = form.removeDraft();
-    const undo = () => {
+    const undoDeletion = () => {
       restoreDraft();
       void save((data, context) => restoreEntry(data, entry, context));
     };
-    closeEditor({ message: t('journal.editor.deleted'), action: { label: t('common.undo'), onPress: undo } });
+    closeEditor({
+      message: t('journal.editor.deleted'),
+      action: { label: t('common.undo'), onPress: undoDeletion },
+    });
   }
 
   function discardDraft() {

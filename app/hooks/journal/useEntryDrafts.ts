@@ -4,7 +4,7 @@ import { useRepository } from '../../contexts/UserDataContext';
 import { ENTRY_DRAFT_ID_PREFIX, parseEntryDraft } from '../../domain/journal/drafts';
 import type { EntryDraft } from '../../types/journal';
 
-/** Every unsaved entry. It updates only while the screen is focused, so typing in the editor costs nothing here. */
+/** Every unsaved entry. It updates only while the screen is focused, so the editor triggers no render here. */
 export function useEntryDrafts(): EntryDraft[] {
   const { drafts } = useRepository();
   const [draftTexts, setDraftTexts] = useState(() => drafts.list(ENTRY_DRAFT_ID_PREFIX));

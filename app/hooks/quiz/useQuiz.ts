@@ -22,10 +22,10 @@ export function useQuiz(onFinish: () => void) {
   // The header's button, Android Back and the iOS swipe all return to the previous question.
   usePreventRemove(questionIndex > 0 && !isFinished, () => setQuestionIndex(questionIndex - 1));
 
-  // Leaving waits for the render that lifts the guard above.
-  const leaveQuiz = useEffectEvent(onFinish);
+  // `onFinish` navigates, so it runs after the render that disables `usePreventRemove`.
+  const handleFinish = useEffectEvent(onFinish);
   useEffect(() => {
-    if (isFinished) leaveQuiz();
+    if (isFinished) handleFinish();
   }, [isFinished]);
 
   async function finishQuiz(finalAnswers: Answers) {

@@ -4,7 +4,7 @@ import { useShowToast } from '../../contexts/ToastContext';
 import { useRepository, useRepositorySnapshot } from '../../contexts/UserDataContext';
 import { getBackupFileName, MAX_BACKUP_MEGABYTES, serializeBackup } from '../../domain/backup/backupFile';
 import { COLLECTION_NAMES } from '../../types/userData';
-import { useExclusiveTask } from '../useExclusiveTask';
+import { useExclusiveTask } from './useExclusiveTask';
 import { useSilentSave } from '../useSave';
 
 export function useExportBackup() {

@@ -10,7 +10,7 @@ import {
   type BackupFault,
 } from '../../domain/backup/backupFile';
 import { mergeBackup, summarizeRestore, type CollectionSummary } from '../../domain/backup/mergeBackup';
-import { useExclusiveTask } from '../useExclusiveTask';
+import { useExclusiveTask } from './useExclusiveTask';
 import { useSilentSave } from '../useSave';
 
 export type PickedBackup =

@@ -1,7 +1,7 @@
-import { useUserData } from '../contexts/UserDataContext';
-import type { Settings } from '../types/userData';
-import { useOptimisticSave } from './useOptimisticSave';
-import { useUpdateSettings } from './useUpdateSettings';
+import { useUserData } from '../../contexts/UserDataContext';
+import type { Settings } from '../../types/userData';
+import { useOptimisticSave } from '../useOptimisticSave';
+import { useUpdateSettings } from '../useUpdateSettings';
 
 export function useSetting<Name extends keyof Settings>(
   name: Name,
