@@ -59,7 +59,7 @@ export const NATURAL_COMPOSITIONS = [
 
 export type Composition = (typeof BUILT_COMPOSITIONS)[number] | (typeof NATURAL_COMPOSITIONS)[number];
 
-/** What a picture has to show to be true to a destination. */
+/** The attributes that a picture must share with its destination. */
 export interface Setting {
   composition: Composition;
   landscape: Landscape;

@@ -34,7 +34,7 @@ function listNativeModuleFiles(): string[] {
   });
 }
 
-/** The dependency tree is no guide to what ships, since `expo` and `react-native` depend on their build tools. */
+/** Reads the bundles instead of the dependency tree, which includes the build tools of `expo` and `react-native`. */
 export function listShippedPackageDirectories(): string[] {
   const directories = [...listBundledFiles(), ...listNativeModuleFiles()].flatMap(
     (filePath) => filePath.replaceAll(path.sep, '/').match(PACKAGE_DIRECTORY_PATTERN) ?? [],

@@ -27,7 +27,7 @@ import {
   drawWindmill,
 } from './westernLandmarks';
 
-export interface BuildingStyle {
+interface BuildingStyle {
   wallColors: string[];
   roofColors: string[];
   trimColors: string[];

@@ -48,7 +48,7 @@ function getPaletteIds({ composition, landscape, isWinter }: Setting): PaletteId
   );
 }
 
-/** Returns card number `index` of `setting`. A card's look depends on nothing else, so it never changes. */
+/** Returns card number `index` of `setting`. The result depends only on these arguments. */
 export function createCard(setting: Setting, index: number): Picture {
   const settingKey = formatSettingKey(setting);
   const hash = hashText(settingKey);

@@ -15,7 +15,7 @@ function countPoints({ pointsOfInterest }: Scenario, ...categories: PointCategor
 }
 
 /** Tests the first two points of interest, which are the destination's signature sights. */
-function hasSignature({ pointsOfInterest }: Scenario, ...categories: PointCategory[]): boolean {
+function hasSignatureSight({ pointsOfInterest }: Scenario, ...categories: PointCategory[]): boolean {
   return pointsOfInterest.slice(0, 2).some(({ category }) => categories.includes(category));
 }
 
@@ -30,7 +30,7 @@ const selectTown: Rule = (scenario) => {
     return 'riverTown';
   const isHilly =
     countPoints(scenario, 'viewpoint', 'summit', 'castle') > 1 ||
-    hasSignature(scenario, 'castle', 'viewpoint');
+    hasSignatureSight(scenario, 'castle', 'viewpoint');
   return isHilly && scenario.archetypeId !== 'cityWander' ? 'hillTown' : 'square';
 };
 
@@ -49,22 +49,22 @@ const selectCoast: Rule = (scenario) => {
     hasReason(scenario, 'villageLife', 'historicStreets') &&
     countPoints(scenario, 'waterfront', 'district') > 0;
   if (isSettled && scenario.landscape !== 'tropical') return 'harbor';
-  const hasCliffs = hasSignature(scenario, 'coast', 'lighthouse') || countPoints(scenario, 'coast') > 1;
+  const hasCliffs = hasSignatureSight(scenario, 'coast', 'lighthouse') || countPoints(scenario, 'coast') > 1;
   return hasCliffs || !hasReason(scenario, 'beaches') ? 'cliffs' : 'beach';
 };
 
 const selectMountain: Rule = (scenario) => {
   if (scenario.landscape === 'arid')
     return countPoints(scenario, 'gorge', 'landform') > 0 ? 'canyon' : 'peaks';
-  if (hasSignature(scenario, 'railway')) return 'railway';
-  if (hasSignature(scenario, 'lake')) return 'mountainLake';
+  if (hasSignatureSight(scenario, 'railway')) return 'railway';
+  if (hasSignatureSight(scenario, 'lake')) return 'mountainLake';
   if (scenario.pointsOfInterest[0]?.category === 'waterfall') return 'waterfall';
   if (scenario.landscape === 'alpine' || scenario.landscape === 'nordic') return 'peaks';
   return countPoints(scenario, 'landform', 'gorge', 'cableCar') > 0 ? 'peaks' : 'highlands';
 };
 
 const selectForest: Rule = (scenario) => {
-  if (hasSignature(scenario, 'waterfall')) return 'waterfall';
+  if (hasSignatureSight(scenario, 'waterfall')) return 'waterfall';
   if (scenario.pointsOfInterest.some(({ name }) => /bamboo/i.test(name))) return 'bamboo';
   return pickById(scenario, 'cabin', 'forestTrail');
 };
@@ -78,7 +78,7 @@ const selectVillage: Rule = (scenario) => {
 };
 
 const selectCreative: Rule = (scenario) => {
-  if (hasSignature(scenario, 'garden')) return 'garden';
+  if (hasSignatureSight(scenario, 'garden')) return 'garden';
   if (hasReason(scenario, 'seaAir', 'beaches')) return 'harbor';
   if (hasReason(scenario, 'villageLife', 'wildLandscapes', 'vineyards', 'deepForest')) return 'painter';
   return 'atelier';
@@ -88,14 +88,14 @@ const selectAdventure: Rule = (scenario) => {
   if (scenario.landscape === 'arid') return 'canyon';
   if (hasReason(scenario, 'seaAir', 'beaches')) return 'cliffs';
   const isOnRiver =
-    hasSignature(scenario, 'waterSport', 'river', 'gorge') &&
+    hasSignatureSight(scenario, 'waterSport', 'river', 'gorge') &&
     countPoints(scenario, 'waterSport', 'boatTrip') > 0;
   if (isOnRiver) return 'rapids';
-  return hasSignature(scenario, 'waterfall') ? 'waterfall' : selectMountain(scenario);
+  return hasSignatureSight(scenario, 'waterfall') ? 'waterfall' : selectMountain(scenario);
 };
 
 const selectFamily: Rule = (scenario) => {
-  if (hasSignature(scenario, 'themePark')) return 'fairground';
+  if (hasSignatureSight(scenario, 'themePark')) return 'fairground';
   if (hasReason(scenario, 'beaches')) return 'beach';
   if (hasReason(scenario, 'stillWater')) return selectLake(scenario);
   if (hasReason(scenario, 'gardens') && getArchitecture(scenario) === 'eastAsian') return 'garden';

@@ -1,7 +1,7 @@
 import type { Landscape } from '../../../app/types/catalog';
 import type { Canvas } from '../engine/canvas';
 import { mixColor, sampleRamp } from '../engine/color';
-import { computeBell, createRange, formatPoints, sampleCurve, type Point } from '../engine/math';
+import { computeGaussian, createRange, formatPoints, sampleCurve, type Point } from '../engine/math';
 import { HEIGHT, WIDTH } from '../engine/svgSurface';
 import { drawMist } from './sky';
 import { createMassif, createPeakRow, drawTerrain } from './terrain';
@@ -13,7 +13,7 @@ export interface Ridge {
   pathData: string;
 }
 
-export interface RidgeOptions {
+interface RidgeOptions {
   y: number;
   depth?: number;
   amplitude?: number;
@@ -78,7 +78,7 @@ export function drawRidge(canvas: Canvas, options: RidgeOptions): Ridge {
     y +
     slope * (x - WIDTH / 2) +
     amplitude * canvas.sampleFractal(x / 520 + seed, seed, octaveCount) -
-    (hill ? hill.height * computeBell(x, hill.x, hill.radius) : 0);
+    (hill ? hill.height * computeGaussian(x, hill.x, hill.radius) : 0);
   const pathData = `${formatPoints(sampleCurve(216, (fraction) => [fraction * WIDTH, getY(fraction * WIDTH)]))}V${HEIGHT}H0Z`;
   const topY = y - amplitude * 0.3 - (hill?.height ?? 0) * 0.6;
   canvas.drawPath(pathData, canvas.createRamp(colors, topY, topY + fadeHeight));
@@ -135,7 +135,7 @@ export function drawForeground(canvas: Canvas, y = 830): void {
 }
 
 /** Returns the altitude of the snow line, or undefined in a landscape without snow. */
-export function getSnowLine(canvas: Canvas, peakHeight: number): number | undefined {
+function getSnowLine(canvas: Canvas, peakHeight: number): number | undefined {
   if (canvas.palette.isWinter) return 20;
   if (canvas.landscape === 'alpine') return peakHeight * 0.46;
   return canvas.landscape === 'nordic' ? peakHeight * 0.85 : undefined;

@@ -12,7 +12,7 @@ export interface Peak {
   radius: number;
 }
 
-export interface Heightfield {
+interface Heightfield {
   columnCount: number;
   rowCount: number;
   /** Distance of row 0, the row nearest to the viewer. */

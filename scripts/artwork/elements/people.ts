@@ -2,9 +2,9 @@ import type { Canvas } from '../engine/canvas';
 
 // A figure is 100 units tall and stands on the origin. Hikers face right; the others face away.
 
-export type Pose = 'standing' | 'hiking' | 'sitting' | 'waving' | 'cheering' | 'reaching' | 'holdingHands';
+type Pose = 'standing' | 'hiking' | 'sitting' | 'waving' | 'cheering' | 'reaching' | 'holdingHands';
 
-export interface Person {
+interface Person {
   x: number;
   y: number;
   height: number;

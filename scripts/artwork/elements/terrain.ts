@@ -5,7 +5,7 @@ import { Raster } from '../engine/raster';
 import type { TonePair } from '../palettes/palette';
 import { createHeightfield, type Landform, type Peak } from './heightfield';
 
-export interface TerrainOptions {
+interface TerrainOptions {
   baseY: number;
   peaks: Peak[];
   landform?: Landform;

@@ -106,7 +106,7 @@ export class Canvas extends SvgSurface {
     this.haze = previousHaze;
   }
 
-  /** Replaces everything below `y` with water. Later drawing lands on top of the water. */
+  /** Replaces everything below `y` with water. Later fragments are painted over it. */
   startWater(y: number, kind: 'calm' | 'sea' = 'calm'): void {
     this.water = { y, isSea: kind === 'sea', reflectedFragments: this.fragments };
     this.fragments = [];

@@ -8,7 +8,7 @@ export function parseColor(color: string): Rgb {
   return [value >> 16, (value >> 8) & 255, value & 255];
 }
 
-export function formatColor(rgb: Rgb): string {
+function formatColor(rgb: Rgb): string {
   const channels = rgb.map((channel) => Math.round(clampValue(channel, 0, 255)));
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }

@@ -11,7 +11,7 @@ export function computeSmoothstep(startEdge: number, endEdge: number, value: num
 }
 
 /** Returns a Gaussian curve that is 1 at `center`. */
-export function computeBell(value: number, center: number, radius: number): number {
+export function computeGaussian(value: number, center: number, radius: number): number {
   return Math.exp(-(((value - center) / radius) ** 2));
 }
 

@@ -5,7 +5,7 @@ import type { Raster } from './raster';
 export const WIDTH = 1080;
 export const HEIGHT = 972;
 
-export type GradientStop = readonly [offset: number, color: string, opacity?: number];
+type GradientStop = readonly [offset: number, color: string, opacity?: number];
 
 export interface Transform {
   x: number;

@@ -1,6 +1,6 @@
 import type { Canvas, Water } from './canvas';
 import { mixRgb, parseColor } from './color';
-import { clampValue, computeBell, computeSmoothstep } from './math';
+import { clampValue, computeGaussian, computeSmoothstep } from './math';
 import type { Raster } from './raster';
 import { WIDTH } from './svgSurface';
 
@@ -52,7 +52,8 @@ export function applyWater(raster: Raster, canvas: Canvas, water: Water): void {
         computeSmoothstep(-0.3, -0.4, wave * 0.6 + swell * 0.5) * troughOpacity * detailWeight,
       );
       const glint =
-        computeBell(x, sun.x, 46 + distance * 0.2) * (water.isSea ? 1 : computeSmoothstep(60, 200, distance));
+        computeGaussian(x, sun.x, 46 + distance * 0.2) *
+        (water.isSea ? 1 : computeSmoothstep(60, 200, distance));
       if (glint > 0.1) {
         const sparkle = computeSmoothstep(0, 0.1, sampleNoise(noiseX * 2.2, phase * 1.3) - 1 + glint * 0.85);
         rgb = mixRgb(rgb, sunRgb, sparkle * 0.75 * detailWeight);

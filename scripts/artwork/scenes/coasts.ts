@@ -7,7 +7,7 @@ import { drawBirds, drawSky } from '../elements/sky';
 import { drawTerrain } from '../elements/terrain';
 import { drawLocalTree } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
-import { computeBell, createRange, formatPoints, sampleCurve } from '../engine/math';
+import { computeGaussian, createRange, formatPoints, sampleCurve } from '../engine/math';
 
 const HORIZON_Y = 470;
 
@@ -135,7 +135,7 @@ export const drawHarbor: Scene = (canvas) => {
   });
   canvas.drawHazy(0.1, () => drawTownLandmark(canvas, { x: hillX + 90, y: waterY - 175, scale: 0.95 }));
   for (const row of createRange(4)) {
-    const getY = (x: number) => waterY - 16 - (3 - row) * 46 * computeBell(x, hillX, 430);
+    const getY = (x: number) => waterY - 16 - (3 - row) * 46 * computeGaussian(x, hillX, 430);
     drawHouseRow(canvas, {
       getY,
       scale: 0.82 + row * 0.08,

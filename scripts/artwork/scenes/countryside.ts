@@ -15,7 +15,7 @@ import { getFoliageTones } from '../elements/trees';
 import { drawLocalShrub, drawLocalTree } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
 import { mixColor, sampleRamp } from '../engine/color';
-import { computeBell, computeSmoothstep, createRange, formatPoints, sampleCurve } from '../engine/math';
+import { computeGaussian, computeSmoothstep, createRange, formatPoints, sampleCurve } from '../engine/math';
 import { drawMesas } from './canyons';
 import { drawVillageLane, drawVillagePond } from './streets';
 
@@ -122,7 +122,7 @@ export const drawTerraces: Scene = (canvas) => {
     const getY = (x: number) =>
       530 +
       step ** 1.3 * 14 -
-      (90 - step * 3) * computeBell(x, hillX, 330) +
+      (90 - step * 3) * computeGaussian(x, hillX, 330) +
       (16 + step * 2.4) * canvas.sampleNoise(x / 330, step * 0.11);
     const buildEdge = (offsetY: number) =>
       formatPoints(sampleCurve(90, (fraction) => [fraction * 1080, getY(fraction * 1080) + offsetY]));

@@ -6,7 +6,7 @@ import { drawBirds, drawMist, drawSky } from '../elements/sky';
 import { drawTerrain } from '../elements/terrain';
 import { drawFramingTrees, drawLocalShrub, drawLocalTree, drawReeds } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
-import { computeBell, createRange } from '../engine/math';
+import { computeGaussian, createRange } from '../engine/math';
 
 const WATER_Y = 580;
 
@@ -42,20 +42,20 @@ function drawIsland(canvas: Canvas, x: number, drawSubject: () => void): void {
   for (const offsetX of [-175, -130, 120, 170]) drawLocalShrub(canvas, x + offsetX, WATER_Y - 2, 34);
 }
 
-function startLake(canvas: Canvas): void {
+function drawLakeSurface(canvas: Canvas): void {
   drawBirds(canvas, canvas.sun.x - 60, 370);
   canvas.startWater(WATER_Y);
   drawMist(canvas, WATER_Y + 8, 12, 0.55);
 }
 
 const drawPierLayout: Scene = (canvas) => {
-  startLake(canvas);
+  drawLakeSurface(canvas);
   drawSailboat(canvas, { x: canvas.pickItem([250, 830]), y: 630, scale: 0.85 });
   drawPier(canvas, canvas.getRandom(480, 600), 650);
 };
 
 const drawRowingLayout: Scene = (canvas) => {
-  startLake(canvas);
+  drawLakeSurface(canvas);
   drawRowboat(canvas, { x: canvas.getRandom(520, 660), y: 650, scale: 1.9 });
   drawFramingTrees(canvas);
 };
@@ -63,21 +63,21 @@ const drawRowingLayout: Scene = (canvas) => {
 const drawCabinLayout: Scene = (canvas) => {
   const x = canvas.getRandom(560, 700);
   drawIsland(canvas, x, () => drawCabin(canvas, { x: x + 14, y: WATER_Y - 18, scale: 0.62 }));
-  startLake(canvas);
+  drawLakeSurface(canvas);
   drawSmallBoat(canvas, { x: x - 330, y: 650, scale: 1.1 });
   drawReeds(canvas);
 };
 
 const drawCampLayout: Scene = (canvas) => {
   drawIsland(canvas, 330, () => drawTent(canvas, { x: 360, y: WATER_Y - 12, scale: 0.66 }));
-  startLake(canvas);
+  drawLakeSurface(canvas);
   drawSailboat(canvas, { x: 700, y: 660, scale: 1.5 });
   drawSailboat(canvas, { x: 900, y: 606, scale: 0.55 });
 };
 
 const drawFrozenLayout: Scene = (canvas) => {
   drawIsland(canvas, 620, () => drawCabin(canvas, { x: 634, y: WATER_Y - 18, scale: 0.66 }));
-  startLake(canvas);
+  drawLakeSurface(canvas);
   drawFramingTrees(canvas);
 };
 
@@ -119,7 +119,7 @@ export const drawLakeTown: Scene = (canvas) => {
   drawShores(canvas);
   canvas.drawPath(`M${x - 340} ${WATER_Y}q140 -56 340 -60q200 4 340 60Z`, canvas.getDepthColor(0.55));
   drawHouseRow(canvas, {
-    getY: (houseX) => WATER_Y - 10 - 40 * computeBell(houseX, x, 240),
+    getY: (houseX) => WATER_Y - 10 - 40 * computeGaussian(houseX, x, 240),
     scale: 0.85,
     startX: x - 260,
     endX: x + 260,
@@ -134,7 +134,7 @@ export const drawLakeTown: Scene = (canvas) => {
     floorCount: 1,
     treeProbability: 0.25,
   });
-  startLake(canvas);
+  drawLakeSurface(canvas);
   drawSmallBoat(canvas, { x: x + 280, y: 665, scale: 1.15 });
   canvas.pickVariant([drawReeds, drawFramingTrees])(canvas);
 };
@@ -173,6 +173,6 @@ export const drawKarst: Scene = (canvas) => {
     vegetationSlope: 3.4,
     fogHeight: 0,
   });
-  startLake(canvas);
+  drawLakeSurface(canvas);
   canvas.pickVariant([drawRowboat, drawSailboat])(canvas, { x: 620, y: 650, scale: 1.6 });
 };

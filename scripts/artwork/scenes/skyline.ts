@@ -10,7 +10,7 @@ import { drawBirds, drawMist, drawSky } from '../elements/sky';
 import { drawLocalTree } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
 import { mixColor } from '../engine/color';
-import { computeBell } from '../engine/math';
+import { computeGaussian } from '../engine/math';
 
 const BASE_Y = 640;
 
@@ -79,7 +79,7 @@ function drawDowntown(canvas: Canvas): void {
         canvas,
         x,
         width,
-        maxHeight * canvas.getRandom(0.6, 1.05) * (0.5 + 0.65 * computeBell(x, centerX, 270)),
+        maxHeight * canvas.getRandom(0.6, 1.05) * (0.5 + 0.65 * computeGaussian(x, centerX, 270)),
         depth,
       );
       x += width + canvas.getRandom(-4, depth * 80);

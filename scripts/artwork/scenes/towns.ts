@@ -14,7 +14,7 @@ import { drawCafeTable, drawGarland, drawMarketStall, drawStreetLamp } from '../
 import { drawBirds, drawSky } from '../elements/sky';
 import { drawFramingTrees, drawLocalShrub, drawLocalTree } from '../elements/vegetation';
 import type { Canvas, Scene } from '../engine/canvas';
-import { computeBell, createRange, getCyclicItem } from '../engine/math';
+import { computeGaussian, createRange, getCyclicItem } from '../engine/math';
 
 /** Draws rows of houses that climb from `baseY` to a landmark on a hill at `hillX`. */
 export function drawHillside(
@@ -33,7 +33,7 @@ export function drawHillside(
   });
   canvas.drawHazy(0.08, () => drawLandmark(canvas, { x: hillX, y: baseY - 150, scale: 1.12 }));
   for (const row of createRange(3)) {
-    const getY = (x: number) => baseY - 26 + row * 16 - (70 - row * 35) * computeBell(x, hillX, 340);
+    const getY = (x: number) => baseY - 26 + row * 16 - (70 - row * 35) * computeGaussian(x, hillX, 340);
     const reach = halfWidth + row * 60;
     drawHouseRow(canvas, {
       getY,

@@ -7,7 +7,7 @@ import { renderPicture, type Picture } from '../engine/render';
 /** While one picture is rasterized on a worker thread, the next is drawn on the main thread. */
 const CONCURRENCY = 2;
 
-export function getImagePath(directory: string, id: string): string {
+function getImagePath(directory: string, id: string): string {
   return path.join(directory, `${id}.webp`);
 }
 
