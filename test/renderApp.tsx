@@ -24,7 +24,7 @@ export async function renderApp({ data, ...serviceOptions } = {}) {
   return services;
 }
 
-/** Ends the app without warning and launches it again on a copy of its store. */
+/** Unmounts the app, as a killed process would end it, and launches it again on a copy of its store. */
 export async function restartApp(services) {
   const store = new FakeStore(services.store.values);
   screen.unmount();

@@ -5,7 +5,7 @@ import { createJournalEntry, createTrip } from '../fakes/records';
 import { createStoreWithData, findChunkKey, readStoredData } from '../fakes/storedData';
 import backupDocument from '../fixtures/backup-v1.json';
 import { press, pressElement } from '../renderApp';
-import { deleteAllData, openSettings } from './settingsActions';
+import { deleteAllData, openSettings } from './actions/settingsActions';
 
 const BACKUP_TEXT = JSON.stringify(backupDocument);
 const SAVED_DATA = { trips: [createTrip()], journal: [createJournalEntry()] };

@@ -3,7 +3,7 @@ import { ChecklistProgressHeader } from '../../app/components/preparation/Checkl
 import { ChecklistScreen } from '../../app/screens/ChecklistScreen';
 import { createChecklistItem, createTrip } from '../fakes/records';
 import { readStoredData } from '../fakes/storedData';
-import { openTrip } from '../openTrip';
+import { openTrip } from './actions/openTrip';
 import { advanceTime, press, restartApp, typeText } from '../renderApp';
 
 const ADD_FIELD = 'Add something to pack';
@@ -27,20 +27,20 @@ function getItemLabels() {
     .map(({ props }) => props.accessibilityLabel.slice('Edit '.length));
 }
 
-describe('ticking an item', () => {
+describe('checking an item', () => {
   it('updates the percentage', async () => {
     await openPacking();
     await press('Hat');
     expect(screen.getByText('33%')).toBeOnTheScreen();
   });
 
-  it('leaves the rows in place for the next tap', async () => {
+  it('keeps the row order until the delay ends', async () => {
     await openPacking();
     await press('Hat');
     expect(getItemLabels()).toEqual(['Hat', 'Socks', 'Map']);
   });
 
-  it('moves the item into the bag after a delay', async () => {
+  it('moves the item to the checked section after a delay', async () => {
     await openPacking();
     await press('Hat');
     await advanceTime(1000);
@@ -55,7 +55,7 @@ describe('ticking an item', () => {
   });
 });
 
-describe('rendering after a tick', () => {
+describe('rendering after an item is checked', () => {
   const getHostElements = (element) => element.findAll(({ type }) => typeof type === 'string');
   const findRow = ({ id }) => screen.UNSAFE_root.findAll(({ props }) => props.itemId === id)[0];
   const findScreen = () => screen.UNSAFE_getByType(ChecklistScreen);
@@ -67,7 +67,7 @@ describe('rendering after a tick', () => {
     return getHostElements(findScreen()).filter(({ props }) => !previousProps.has(props));
   }
 
-  it('re-renders only the ticked row and the totals', async () => {
+  it('re-renders only the checked row and the totals', async () => {
     await openPacking();
     await advanceTime(1000);
     const renderedElements = await findRenderedElements(() => press('Socks'));
@@ -134,7 +134,7 @@ describe('adding items', () => {
     expect(screen.getByLabelText(ADD_FIELD)).toHaveDisplayValue('Tor');
   });
 
-  it("brings in the missing items of another trip's list", async () => {
+  it("imports the missing items of another trip's list", async () => {
     const otherItems = ['Hat', 'Sandals'].map((label) => createChecklistItem({ tripId: 'trip-2', label }));
     await openPacking({
       trips: [createTrip(), createTrip({ id: 'trip-2', title: 'Sagres' })],

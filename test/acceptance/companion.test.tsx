@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import guides from '../../app/i18n/locales/en/guides.json';
 import { createBudgetCategory, createChecklist } from '../fakes/records';
 import { readStoredData } from '../fakes/storedData';
-import { CITY_TRIP, LAKE_TRIP, openCompanionTool } from '../openCompanionTool';
+import { CITY_TRIP, LAKE_TRIP, openCompanionTool } from './actions/openCompanionTool';
 import { press, renderApp, restartApp } from '../renderApp';
 
 const LAKE_CHALLENGE = guides.microChallenges.sitByWaterInSilence;
@@ -132,7 +132,7 @@ describe('the read-only guides', () => {
 });
 
 describe('Trip Detail', () => {
-  it('lists the items of a day bag chosen from its invitation', async () => {
+  it('lists the items of a day bag chosen from the empty state', async () => {
     await openTripDetail();
     await press('Choose a day bag');
     await press(`Take this bag: ${LAKE_BAG_TITLE}`);
@@ -140,7 +140,7 @@ describe('Trip Detail', () => {
     expect(screen.getByText(guides.dayBagItems.picnicBlanket)).toBeOnTheScreen();
   });
 
-  it('lists a challenge picked from its invitation', async () => {
+  it('lists a challenge picked from the empty state', async () => {
     await openTripDetail();
     await press('Pick a few challenges');
     await press(LAKE_CHALLENGE);
@@ -148,7 +148,7 @@ describe('Trip Detail', () => {
     expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
   });
 
-  it('keeps a ticked challenge across a restart', async () => {
+  it('keeps a checked challenge across a restart', async () => {
     const services = await openTripDetail({ challengeIds: ['sitByWaterInSilence'] });
     await press(LAKE_CHALLENGE);
     await restartApp(services);
@@ -165,7 +165,7 @@ describe('Trip Detail', () => {
     expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
   });
 
-  it('invites a new choice for a preset id that the catalog lacks', async () => {
+  it('shows the empty state for a preset id that the catalog lacks', async () => {
     await openTripDetail({ dayBagPresetId: 'removed' });
     expect(screen.getByRole('button', { name: 'Choose a day bag' })).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import japanese from '../../app/catalog/phrases/ja.json';
 import slovenian from '../../app/catalog/phrases/sl.json';
 import culture from '../../app/i18n/locales/en/culture.json';
 import { createTrip } from '../fakes/records';
-import { CITY_TRIP, LAKE_TRIP, openCompanionTool } from '../openCompanionTool';
+import { CITY_TRIP, LAKE_TRIP, openCompanionTool } from './actions/openCompanionTool';
 import { advanceTime, press, renderApp, typeText } from '../renderApp';
 
 async function openPhrasebookFor(scenarioId) {

@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createQuizResults } from '../fakes/records';
 import { readStoredData } from '../fakes/storedData';
 import { press, pressElement, renderApp, restartApp, typeText } from '../renderApp';
-import { scrollThroughList } from '../scrollThroughList';
+import { saveFirstScenario } from './actions/resultActions';
+import { scrollThroughList } from './actions/scrollThroughList';
 
-const nearHome = (homeCityId, nearHomeRadiusKm = 500) => ({
+const createNearHomeData = (homeCityId, nearHomeRadiusKm = 500) => ({
   settings: { homeCityId, scope: 'nearHome', nearHomeRadiusKm },
 });
 
@@ -37,7 +38,7 @@ describe('acceptance check 8: family-friendly, high crowds and lake silence', ()
     expect(screen.getByText('No scenarios match — clear one filter.')).toBeOnTheScreen();
   });
 
-  it('offers to clear the filter that brings back the most', async () => {
+  it('offers to clear the filter whose removal yields the most results', async () => {
     await press('Clear the mood filter');
     expect(screen.getByRole('heading', { name: '61 ideas' })).toBeOnTheScreen();
   });
@@ -45,7 +46,7 @@ describe('acceptance check 8: family-friendly, high crowds and lake silence', ()
 
 describe('Filter Studio', () => {
   it('finds a family weekend in November from Kraków', async () => {
-    await openFromExplore('Filters', { data: nearHome('pl-krakow') });
+    await openFromExplore('Filters', { data: createNearHomeData('pl-krakow') });
     await press('Family-friendly');
     await setFilter('Length', '2 days');
     await setFilter('When', 'November');
@@ -53,7 +54,7 @@ describe('Filter Studio', () => {
   });
 
   it('finds a quiet week in July from Melbourne', async () => {
-    await openFromExplore('Filters', { data: nearHome('au-melbourne') });
+    await openFromExplore('Filters', { data: createNearHomeData('au-melbourne') });
     await setFilter('Crowds', 'Low crowds');
     await setFilter('Length', '7 days');
     await setFilter('When', 'July');
@@ -76,19 +77,19 @@ describe('Filter Studio', () => {
 
 describe('lists', () => {
   it('finds a photo trip in April from Tokyo', async () => {
-    await openFromExplore('Photo walks', { data: nearHome('jp-tokyo', 200) });
+    await openFromExplore('Photo walks', { data: createNearHomeData('jp-tokyo', 200) });
     await setFilter('Season or month', 'April');
     expect(getCardTitles()).toContainEqual(expect.stringContaining('Kamakura'));
   });
 
   it("saves the collection's variant", async () => {
     const { store } = await openFromExplore('Food walks');
-    await pressElement(screen.getAllByRole('button', { name: /^Save / })[0]);
+    await saveFirstScenario();
     expect((await readStoredData(store)).trips).toMatchObject([{ variantKind: 'foodSlow' }]);
   });
 
   it('keeps only scenarios with the badge under "In season now"', async () => {
-    await openFromExplore('Lake silence', { data: nearHome('pl-krakow') });
+    await openFromExplore('Lake silence', { data: createNearHomeData('pl-krakow') });
     await press('In season now', 'checkbox');
     await scrollThroughList();
     expect(screen.getAllByRole('button', { name: 'In season now' })).toHaveLength(getCardTitles().length);
@@ -196,24 +197,27 @@ describe('near home', () => {
   });
 
   it('clears the home city', async () => {
-    const { store } = await openFromExplore('Kraków', { data: nearHome('pl-krakow') });
+    const { store } = await openFromExplore('Kraków', { data: createNearHomeData('pl-krakow') });
     await press('Clear home city');
     expect((await readStoredData(store)).settings).toMatchObject({ homeCityId: null, scope: 'anywhere' });
   });
 
   it('offers a wider radius for too few results', async () => {
-    await openFromExplore('Lake silence', { data: nearHome('pl-krakow', 200) });
+    await openFromExplore('Lake silence', { data: createNearHomeData('pl-krakow', 200) });
     await press('Look within 500 km');
     expect(screen.getByRole('radio', { name: '500 km' })).toBeChecked();
   });
 
   it('shows miles where the device uses them', async () => {
-    await openFromExplore('Surprise', { data: nearHome('us-chicago'), device: { usesMiles: true } });
+    await openFromExplore('Surprise', {
+      data: createNearHomeData('us-chicago'),
+      device: { usesMiles: true },
+    });
     expect(screen.getByRole('radio', { name: '310 mi' })).toBeChecked();
   });
 
   it('falls back to Anywhere for an unknown home city id', async () => {
-    await openFromExplore('Surprise', { data: nearHome('xx-unknown') });
+    await openFromExplore('Surprise', { data: createNearHomeData('xx-unknown') });
     expect(screen.getByRole('tab', { name: 'Anywhere' })).toBeSelected();
   });
 });

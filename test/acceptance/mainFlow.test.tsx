@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import questions from '../../app/i18n/locales/en/questions.json';
-import { createQuizResults, LAKE_OPTION_IDS } from '../fakes/records';
+import { createQuizResults } from '../fakes/records';
 import { readStoredData } from '../fakes/storedData';
 import { press, pressElement, renderApp, restartApp } from '../renderApp';
-import { scrollThroughList } from '../scrollThroughList';
-
-async function answerLakeQuiz() {
-  await press('Take the quiz');
-  for (const optionId of LAKE_OPTION_IDS) await press(questions.options[optionId]);
-}
+import { answerLakeQuiz, saveFirstScenario } from './actions/resultActions';
+import { scrollThroughList } from './actions/scrollThroughList';
 
 async function openResults() {
   const services = await renderApp({ data: { quizResults: createQuizResults() } });
@@ -49,7 +44,7 @@ describe('acceptance check 2: lake and quiet answers', () => {
 describe('acceptance check 3: saving the top match', () => {
   it('puts one trip with status Idea and readiness 0 on the board', async () => {
     await openResults();
-    await pressElement(screen.getAllByRole('button', { name: /^Save / })[0]);
+    await saveFirstScenario();
     await press('View board');
     expect(screen.getByRole('heading', { name: 'Idea' })).toBeOnTheScreen();
     expect(screen.getAllByLabelText('Readiness 0 of 100')).toHaveLength(1);
@@ -78,7 +73,7 @@ describe('saving a scenario', () => {
   it('reports a failed write and stores nothing', async () => {
     const { store } = await openResults();
     store.rejectWrite(2);
-    await pressElement(screen.getAllByRole('button', { name: /^Save / })[0]);
+    await saveFirstScenario();
     expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
     expect(await readStoredData(store)).toMatchObject({ trips: [], checklist: [] });
   });
@@ -94,7 +89,7 @@ describe('favorites', () => {
     expect(screen.getByRole('checkbox', { name: /^Favorite / })).toBeChecked();
   });
 
-  it('clears the heart when the write fails', async () => {
+  it('reverts the favorite when the write fails', async () => {
     const { store } = await openResults();
     store.rejectWrite();
     await pressElement(screen.getAllByRole('checkbox', { name: /^Favorite / })[0]);
@@ -119,7 +114,7 @@ describe('the quiz', () => {
     expect((await readStoredData(store)).quizResults).toEqual([]);
   });
 
-  it('finishes on a second try after a failed write', async () => {
+  it('finishes on a retry after a failed write', async () => {
     const { store } = await renderApp();
     store.rejectWrite();
     await answerLakeQuiz();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createBudgetCategory, createChecklist, createChecklistItem } from '../fakes/records';
 import { readStoredData } from '../fakes/storedData';
-import { openTrip } from '../openTrip';
+import { openTrip } from './actions/openTrip';
 import { press, typeText } from '../renderApp';
 
 const HALF_READY_CHECKLIST = [...createChecklist('packing', 4, 8), ...createChecklist('documents', 2, 2)];
@@ -36,7 +36,7 @@ it('acceptance check 5: the next best action at readiness 50 is packing', async 
 });
 
 describe('the audit', () => {
-  it('raises the score when a missing essential is ticked', async () => {
+  it('raises the score when a missing essential is checked', async () => {
     await openAudit({ checklist: [createChecklistItem({ label: 'Hat', essential: true })] });
     await press(/Hat/, 'checkbox');
     expect(screen.getByRole('img', { name: 'Readiness 40 of 100' })).toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import appConfig from '../../app.json';
 import { LANGUAGE_NAMES } from '../../app/constants/languageNames';
-import questions from '../../app/i18n/locales/en/questions.json';
-import { createJournalEntry, createTrip, LAKE_OPTION_IDS } from '../fakes/records';
+import { createJournalEntry, createTrip } from '../fakes/records';
 import { createStoreWithData, readStoredData } from '../fakes/storedData';
 import backupDocument from '../fixtures/backup-v1.json';
-import { press, pressElement, renderApp, restartApp, typeText } from '../renderApp';
-import { deleteAllData, openSettings } from './settingsActions';
+import { press, renderApp, restartApp, typeText } from '../renderApp';
+import { answerLakeQuiz, saveFirstScenario } from './actions/resultActions';
+import { deleteAllData, openSettings } from './actions/settingsActions';
 
 const SAVED_DATA = { trips: [createTrip()], journal: [createJournalEntry()] };
 
@@ -16,9 +16,8 @@ describe('acceptance check 10: airplane mode', () => {
   // In these tests every network API throws, and a call to one fails the test.
   it('runs the quiz, saves a trip and writes a journal entry', async () => {
     const services = await renderApp();
-    await press('Take the quiz');
-    for (const optionId of LAKE_OPTION_IDS) await press(questions.options[optionId]);
-    await pressElement(screen.getAllByRole('button', { name: /^Save / })[0]);
+    await answerLakeQuiz();
+    await saveFirstScenario();
     await press('Back');
     await press('Journal');
     await press('New entry');

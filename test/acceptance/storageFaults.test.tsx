@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { loadLocale } from '../../app/i18n/loadLocale';
 import { createJournalEntry, createQuizResults, createTrip } from '../fakes/records';
 import { createStoreWithData, findChunkKey, readStoredData } from '../fakes/storedData';
-import { press, pressElement, renderApp, restartApp } from '../renderApp';
+import { press, renderApp, restartApp } from '../renderApp';
+import { saveFirstScenario } from './actions/resultActions';
 
 const DAMAGED_TITLE = 'Some of your data was damaged';
 
@@ -28,7 +29,7 @@ describe('a failed read', () => {
   it('is not overwritten by a save', async () => {
     const { store } = await launchWithUnreadableTrips();
     await press('Discover');
-    await pressElement(screen.getAllByRole('button', { name: /^Save / })[0]);
+    await saveFirstScenario();
     expect((await readStoredData(store)).trips).toEqual([createTrip()]);
   });
 });
@@ -79,18 +80,18 @@ it('opens a trip whose scenario id is unknown', async () => {
   expect(screen.getByDisplayValue('Bring boots')).toBeOnTheScreen();
 });
 
-it('saves on a second try once a full disk has space', async () => {
+it('saves on a retry once a full disk has space', async () => {
   const { store } = await renderApp({ data: { quizResults: createQuizResults() } });
   await press('Discover');
   store.isFull = true;
-  await pressElement(screen.getAllByRole('button', { name: /^Save / })[0]);
+  await saveFirstScenario();
   expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
   store.isFull = false;
-  await pressElement(screen.getAllByRole('button', { name: /^Save / })[0]);
+  await saveFirstScenario();
   expect((await readStoredData(store)).trips).toHaveLength(1);
 });
 
-it('offers a way back to Home after a render error', async () => {
+it('returns to Home after a render error', async () => {
   const loadLocaleWithoutScenarios = (language) => ({ ...loadLocale(language), scenarioTextLoaders: {} });
   await renderApp({ data: { quizResults: createQuizResults() }, loadLocale: loadLocaleWithoutScenarios });
   // React logs the error that the boundary catches.

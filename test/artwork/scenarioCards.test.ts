@@ -7,6 +7,7 @@ import type { QuizResult } from '../../app/types/quiz';
 import { getCountryCode } from '../../scripts/artwork/catalog/architecture';
 import { readScenarios } from '../../scripts/artwork/catalog/scenarios';
 import { formatSettingKey, getSetting } from '../../scripts/artwork/catalog/setting';
+import { getIds } from '../collections';
 
 const scenarios = readScenarios();
 const cardIdByScenarioId: Record<string, string> = scenarioCards;
@@ -19,10 +20,6 @@ function findScenariosWithCard(cardIdPattern: RegExp): Scenario[] {
   const matches = scenarios.filter((scenario) => cardIdPattern.test(getCardId(scenario)));
   expect(matches).not.toHaveLength(0);
   return matches;
-}
-
-function getIds(matches: Scenario[]): string[] {
-  return matches.map(({ id }) => id);
 }
 
 describe('getScenarioArtwork', () => {

@@ -11,8 +11,8 @@ import {
   POINT_TAGS,
   REASON_KEYS,
 } from '../../app/types/catalog';
+import { isUnique } from '../collections';
 
-const isUnique = (values) => new Set(values).size === values.length;
 const createTextSchema = (maxLength) => v.pipe(v.string(), v.regex(/^\S(.*\S)?$/), v.maxLength(maxLength));
 const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 const createListSchema = (itemSchema, minLength, maxLength) =>

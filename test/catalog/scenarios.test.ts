@@ -2,6 +2,7 @@ import { getRegionTemplate, REGION_TEMPLATES } from '../../app/catalog/regions';
 import { getAllScenarios } from '../../app/catalog/scenarios';
 import regionNames from '../../app/i18n/locales/en/regions.json';
 import { ARCHETYPE_IDS } from '../../app/types/catalog';
+import { getIds } from '../collections';
 import { iso1A2Codes } from './countryCoder';
 import { findSchemaIssues, regionSchema, scenarioSchema, scenarioTextSchema } from './scenarioSchemas';
 
@@ -9,7 +10,6 @@ const scenarios = getAllScenarios();
 
 const loadTexts = (archetypeId) => require(`../../app/i18n/locales/en/scenarios/${archetypeId}.json`);
 const findDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
-const getIds = (records) => records.map(({ id }) => id);
 const toEntries = (records) => records.map((record) => [record.id, record]);
 
 describe('scenarios', () => {

@@ -1,8 +1,6 @@
-import fc from 'fast-check';
-
 import { getAllScenarios } from '../../app/catalog/scenarios';
 import { getMatchScore, rankScenarios } from '../../app/domain/matching';
-import { createProfile, createScenario, profileArbitrary, PROPERTY_OPTIONS } from './scenarioFixtures';
+import { assertForAllProfiles, createProfile, createScenario } from './scenarioFixtures';
 
 const LJUBLJANA = { latitude: 46.05, longitude: 14.51 };
 
@@ -40,7 +38,6 @@ describe('getMatchScore', () => {
 
 describe('rankScenarios with a profile', () => {
   const rankCatalog = (profile) => rankScenarios(getAllScenarios(), { profile, month: 1, home: LJUBLJANA });
-  const assertForAllProfiles = (check) => fc.assert(fc.property(profileArbitrary, check), PROPERTY_OPTIONS);
 
   test('orders scores from at most 100 downwards', () => {
     assertForAllProfiles((profile) => {

@@ -1,12 +1,9 @@
-import fc from 'fast-check';
-
 import { QUIZ_QUESTIONS } from '../../app/catalog/quizQuestions';
 import { getChosenOptions, roundShares, scoreQuiz } from '../../app/domain/quiz';
-import { profileArbitrary, PROPERTY_OPTIONS } from './scenarioFixtures';
+import { assertForAllProfiles } from './scenarioFixtures';
 
 const createOption = (weights) => ({ id: 'viewWater', weights, reasonKeys: [] });
 const sumValues = (record) => Object.values(record).reduce((sum, value) => sum + value, 0);
-const assertForAllProfiles = (check) => fc.assert(fc.property(profileArbitrary, check), PROPERTY_OPTIONS);
 
 describe('scoreQuiz', () => {
   test('normalizes summed weights to shares', () => {
@@ -62,13 +59,13 @@ describe('roundShares', () => {
 });
 
 describe('getChosenOptions', () => {
-  const getIds = (optionIds) => getChosenOptions(QUIZ_QUESTIONS, optionIds).map((option) => option.id);
+  const getChosenIds = (optionIds) => getChosenOptions(QUIZ_QUESTIONS, optionIds).map((option) => option.id);
 
   test('returns options in question order', () => {
-    expect(getIds(['lengthDay', 'viewSea'])).toEqual(['viewSea', 'lengthDay']);
+    expect(getChosenIds(['lengthDay', 'viewSea'])).toEqual(['viewSea', 'lengthDay']);
   });
 
   test('ignores an unknown id', () => {
-    expect(getIds(['viewMoon', 'viewSea'])).toEqual(['viewSea']);
+    expect(getChosenIds(['viewMoon', 'viewSea'])).toEqual(['viewSea']);
   });
 });

@@ -23,8 +23,8 @@ const LAKE_PROFILE = createProfile([
 ]);
 
 const getReasonKeys = (scenario, { options }) => getReasonIds(scenario, options).map((id) => id.slice(0, -1));
-const assertForAllPairs = (check) =>
-  fc.assert(fc.property(scenarioArbitrary, profileArbitrary, check), PROPERTY_OPTIONS);
+const assertForAllPairs = (predicate) =>
+  fc.assert(fc.property(scenarioArbitrary, profileArbitrary, predicate), PROPERTY_OPTIONS);
 
 describe('getReasonIds', () => {
   test('names only traits that the destination has', () => {

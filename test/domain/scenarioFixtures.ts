@@ -54,6 +54,10 @@ export const profileArbitrary = fc
   .filter((optionIds) => optionIds.length > 0)
   .map(createProfile);
 
+export function assertForAllProfiles(predicate) {
+  fc.assert(fc.property(profileArbitrary, predicate), PROPERTY_OPTIONS);
+}
+
 const pointArbitrary = fc
   .record({
     category: fc.constantFrom(...POINT_CATEGORIES),

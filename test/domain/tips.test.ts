@@ -2,14 +2,11 @@ import fc from 'fast-check';
 
 import { getTipIds } from '../../app/domain/tips';
 import tipTexts from '../../app/i18n/locales/en/tips.json';
-import { createProfile, profileArbitrary, PROPERTY_OPTIONS } from './scenarioFixtures';
+import { assertForAllProfiles, createProfile, profileArbitrary, PROPERTY_OPTIONS } from './scenarioFixtures';
 
 describe('getTipIds', () => {
   test('returns three distinct tips', () => {
-    fc.assert(
-      fc.property(profileArbitrary, (profile) => new Set(getTipIds(profile)).size === 3),
-      PROPERTY_OPTIONS,
-    );
+    assertForAllProfiles((profile) => new Set(getTipIds(profile)).size === 3);
   });
 
   test('returns three tips for a result with no secondary archetype', () => {

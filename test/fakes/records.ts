@@ -100,6 +100,10 @@ export function createJournalEntry(fields = {}) {
   };
 }
 
+export function createJournalEntries(entryCount, fields = {}) {
+  return Array.from({ length: entryCount }, () => createJournalEntry(fields));
+}
+
 export const LAKE_OPTION_IDS = [
   'viewWater',
   'needSilence',

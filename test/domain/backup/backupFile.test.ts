@@ -64,33 +64,33 @@ describe('parseBackup', () => {
   });
 
   it('reports a fault for any JSON value in place of the data', () => {
-    const check = (data) => parseBackup(JSON.stringify({ ...document, data })).fault === 'invalid';
-    fc.assert(fc.property(fc.jsonValue(), check), PROPERTY_OPTIONS);
+    const isInvalid = (data) => parseBackup(JSON.stringify({ ...document, data })).fault === 'invalid';
+    fc.assert(fc.property(fc.jsonValue(), isInvalid), PROPERTY_OPTIONS);
   });
 });
 
 describe('serializeBackup', () => {
   it('preserves any text through UTF-8, unpaired surrogates included', () => {
     const unit = fc.oneof(fc.integer({ min: 0, max: 0xffff }), fc.constantFrom(0xfffd, 0x5c, 0xd83c));
-    const check = (body) => {
+    const assertRoundTrip = (body) => {
       const expectedBackup = createBackup({ journal: [createJournalEntry({ body })] });
       const fileText = Buffer.from(serializeBackup(expectedBackup).text).toString();
       expect(parseBackup(fileText)).toEqual({ backup: expectedBackup });
     };
     fc.assert(
-      fc.property(fc.string({ unit: unit.map((code) => String.fromCharCode(code)) }), check),
+      fc.property(fc.string({ unit: unit.map((code) => String.fromCharCode(code)) }), assertRoundTrip),
       PROPERTY_OPTIONS,
     );
   });
 
-  it('refuses data whose size in bytes is over the limit of Restore', () => {
+  it('rejects data over MAX_BACKUP_BYTE_COUNT', () => {
     const body = '旅'.repeat(5000);
     const entryCount = Math.ceil(MAX_BACKUP_BYTE_COUNT / Buffer.byteLength(body));
     const journal = Array.from({ length: entryCount }, () => createJournalEntry({ body }));
     expect(serializeBackup(createBackup({ journal })).fault).toBe('tooLarge');
   });
 
-  it('refuses a record that Restore would refuse', () => {
+  it('rejects a record that parseBackup would reject', () => {
     expect(serializeBackup(createBackup({ trips: [createTrip({ id: '' })] }))).toEqual({ fault: 'invalid' });
   });
 });

@@ -125,8 +125,8 @@ describe('for any local data and backup', () => {
     fc.uniqueArray(record, { selector: (value) => value.id ?? value.scenarioId }),
   );
   const backupWithDuplicates = createDataArbitrary(fc.array).map(createBackup);
-  const assertProperty = (check) =>
-    fc.assert(fc.asyncProperty(localData, backupWithDuplicates, check), PROPERTY_OPTIONS);
+  const assertProperty = (predicate) =>
+    fc.assert(fc.asyncProperty(localData, backupWithDuplicates, predicate), PROPERTY_OPTIONS);
 
   it('every local record remains, in the same or a later version', () =>
     assertProperty(async (data, backup) => {

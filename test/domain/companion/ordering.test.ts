@@ -3,6 +3,7 @@ import {
   sortByArchetype,
   sortTripsByRelevance,
 } from '../../../app/domain/companion/ordering';
+import { getIds } from '../../collections';
 import { createTrip } from '../../fakes/records';
 
 const GUIDES = [
@@ -10,7 +11,6 @@ const GUIDES = [
   { id: 'secondary', archetypeIds: ['forestHideaway', 'lakeSilence'] },
   { id: 'primary', archetypeIds: ['lakeSilence'] },
 ];
-const getIds = (records) => records.map((record) => record.id);
 
 test('filterByArchetype returns the matching guides, closest match first', () => {
   expect(getIds(filterByArchetype(GUIDES, 'lakeSilence'))).toEqual(['primary', 'secondary']);

@@ -1,31 +1,32 @@
 import fc from 'fast-check';
 import { sortEntries } from '../../../app/domain/journal/sortEntries';
 import { getInsights } from '../../../app/domain/journal/insights';
-import { createJournalEntry, createTrip } from '../../fakes/records';
+import { createJournalEntries, createJournalEntry, createTrip } from '../../fakes/records';
 import { PROPERTY_OPTIONS } from '../scenarioFixtures';
 
-const createEntries = (entryCount, fields) =>
-  Array.from({ length: entryCount }, () => createJournalEntry(fields));
-const createTagged = (tag, archetypeIds) =>
+const createTaggedEntries = (tag, archetypeIds) =>
   archetypeIds.map((archetypeId) => createJournalEntry({ tag, archetypeId }));
-const getMemoryTrips = (trips) => getInsights(createEntries(3), trips).memoryTrips;
+const getMemoryTrips = (trips) => getInsights(createJournalEntries(3), trips).memoryTrips;
 
 describe('getInsights', () => {
   test('returns null for two entries', () => {
-    expect(getInsights(createEntries(2), [])).toBeNull();
+    expect(getInsights(createJournalEntries(2), [])).toBeNull();
   });
 
   test('counts entries by tag', () => {
     const entries = [
-      ...createEntries(2, { tag: 'repeat' }),
-      ...createEntries(1, { tag: 'memory' }),
-      ...createEntries(1),
+      ...createJournalEntries(2, { tag: 'repeat' }),
+      ...createJournalEntries(1, { tag: 'memory' }),
+      ...createJournalEntries(1),
     ];
     expect(getInsights(entries, []).tagCounts).toEqual({ repeat: 2, avoid: 0, memory: 1 });
   });
 
   test('counts entries by category', () => {
-    const entries = [...createEntries(2, { category: 'food' }), ...createEntries(1, { category: 'people' })];
+    const entries = [
+      ...createJournalEntries(2, { category: 'food' }),
+      ...createJournalEntries(1, { category: 'people' }),
+    ];
     expect(getInsights(entries, []).categoryCounts).toEqual({
       place: 0,
       food: 2,
@@ -36,7 +37,7 @@ describe('getInsights', () => {
   });
 
   test('ranks repeat patterns by entry count', () => {
-    const entries = createTagged('repeat', ['forestHideaway', 'cityWander', 'cityWander']);
+    const entries = createTaggedEntries('repeat', ['forestHideaway', 'cityWander', 'cityWander']);
     expect(getInsights(entries, []).repeatPatterns).toEqual([
       { archetypeId: 'cityWander', entryCount: 2 },
       { archetypeId: 'forestHideaway', entryCount: 1 },
@@ -44,13 +45,18 @@ describe('getInsights', () => {
   });
 
   test('keeps three patterns, and gives a tie to the archetype listed first', () => {
-    const entries = createTagged('avoid', ['adventureDay', 'lakeSilence', 'cityWander', 'forestHideaway']);
+    const entries = createTaggedEntries('avoid', [
+      'adventureDay',
+      'lakeSilence',
+      'cityWander',
+      'forestHideaway',
+    ]);
     const archetypeIds = getInsights(entries, []).avoidPatterns.map((pattern) => pattern.archetypeId);
     expect(archetypeIds).toEqual(['forestHideaway', 'cityWander', 'lakeSilence']);
   });
 
   test('finds no pattern in entries without an archetype', () => {
-    expect(getInsights(createEntries(3, { tag: 'repeat' }), []).repeatPatterns).toEqual([]);
+    expect(getInsights(createJournalEntries(3, { tag: 'repeat' }), []).repeatPatterns).toEqual([]);
   });
 
   test('lists memory notes with the latest trip first', () => {

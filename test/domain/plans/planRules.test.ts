@@ -1,10 +1,10 @@
 import { VARIANT_DAY_COUNTS } from '../../../app/domain/plans/variants';
 import { TIMES_OF_DAY } from '../../../app/types/plan';
+import { isUnique } from '../../collections';
 import { findViolations, getCatalogCases, getGeneratedCases, getVisits } from './planCases';
 
 const SNACK_CATEGORIES = ['bread', 'cheese', 'snack', 'sweet', 'fruit'];
 
-const isUnique = (values) => new Set(values).size === values.length;
 const getStepOrder = ({ day, timeOfDay }) => day * TIMES_OF_DAY.length + TIMES_OF_DAY.indexOf(timeOfDay);
 
 describe.each([

@@ -131,7 +131,7 @@ describe('replacePlan', () => {
       createContext(),
     );
 
-  it('keeps ticked and added checklist items', () => {
+  it('keeps checked and added checklist items', () => {
     const checklist = [...seeds.map((item) => ({ ...item, checked: true })), createChecklistItem()];
     expect(replaceWith('rainyDay', { checklist }).checklist).toEqual(expect.arrayContaining(checklist));
   });
@@ -148,7 +148,7 @@ describe('replacePlan', () => {
     );
   });
 
-  it('keeps the tick of a step that is in both plans', () => {
+  it('keeps a step checked when it is in both plans', () => {
     const steps = [{ ...trip.steps[0], checked: true }];
     const [resetTrip] = replaceWith('weekend', { trips: [{ ...trip, steps }] }).trips;
     expect(resetTrip.steps.map((step) => step.checked)).toEqual(trip.steps.map((_, index) => index === 0));

@@ -51,7 +51,7 @@ describe('duplicateTrip', () => {
     });
   });
 
-  it('clears every tick', () => {
+  it('resets every checked state', () => {
     expect(change.trips[1]).toMatchObject({ steps: [{ checked: false }], checkedChallengeIds: [] });
     expect(change.checklist.slice(2)).toMatchObject([
       { tripId: 'copy', checked: false },

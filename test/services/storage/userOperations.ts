@@ -54,13 +54,13 @@ export const INITIAL_COLLECTIONS = {
 };
 
 /** Builds an operation on the record of `collectionName` that `choose` selects. Without one it changes nothing. */
-const withRecord = (collectionName, createChange) => (data, context, choose) => {
+const createRecordOperation = (collectionName, createChange) => (data, context, choose) => {
   const record = choose(data[collectionName]);
   return record ? createChange(data, record, context, choose) : {};
 };
-const withTrip = (createChange) => withRecord('trips', createChange);
-const withTripFields = (getFields) =>
-  withTrip((data, trip, context, choose) =>
+const createTripOperation = (createChange) => createRecordOperation('trips', createChange);
+const createTripFieldsOperation = (getFields) =>
+  createTripOperation((data, trip, context, choose) =>
     updateTrip(data, trip.id, () => getFields(trip, choose), context),
   );
 
@@ -73,7 +73,7 @@ export const USER_OPERATIONS = {
       context,
     ),
   addFavorite: (data, context, choose) => setFavorite(data, choose(getAllScenarios()).id, true, context),
-  removeFavorite: withRecord('favorites', (data, { scenarioId }, context) =>
+  removeFavorite: createRecordOperation('favorites', (data, { scenarioId }, context) =>
     setFavorite(data, scenarioId, false, context),
   ),
   changeSettings: (data, _, choose) => ({ settings: { ...data.settings, theme: choose(['light', 'dark']) } }),
@@ -83,32 +83,40 @@ export const USER_OPERATIONS = {
     const scenario = choose(getAllScenarios());
     return saveTrip(data, scenario, buildPlan(scenario, 'oneDay'), context);
   },
-  duplicateTrip: withTrip((data, trip, context) =>
+  duplicateTrip: createTripOperation((data, trip, context) =>
     duplicateTrip(data, trip.id, { id: context.createId(), title: 'Copy' }, context),
   ),
-  deleteTrip: withTrip((data, trip, context) => deleteTrip(data, trip.id, context)),
-  renameTrip: withTripFields(() => ({ title: '湖 🏔️' })),
-  changeStatus: withTripFields((_, choose) => ({ status: choose(TRIP_STATUSES) })),
-  setStartDate: withTripFields((_, choose) => ({ startDate: choose(['2027-10-30', null]) })),
-  saveNotes: withTripFields(() => ({ notes: 'Notes', memoryNote: 'Memory' })),
-  changeVariant: withTrip((data, trip, context) =>
+  deleteTrip: createTripOperation((data, trip, context) => deleteTrip(data, trip.id, context)),
+  renameTrip: createTripFieldsOperation(() => ({ title: '湖 🏔️' })),
+  changeStatus: createTripFieldsOperation((_, choose) => ({ status: choose(TRIP_STATUSES) })),
+  setStartDate: createTripFieldsOperation((_, choose) => ({ startDate: choose(['2027-10-30', null]) })),
+  saveNotes: createTripFieldsOperation(() => ({ notes: 'Notes', memoryNote: 'Memory' })),
+  changeVariant: createTripOperation((data, trip, context) =>
     replacePlan(data, trip.id, getScenario(trip.scenarioId), 'weekend', context),
   ),
 
-  saveStep: withTripFields((trip) => planSteps.upsertStep(trip, { ...CUSTOM_STEP, note: 'Bring a rug' })),
-  checkStep: withTripFields((trip, choose) => planSteps.setStepChecked(trip, choose(trip.steps)?.id, true)),
-  moveStep: withTripFields((trip, choose) => planSteps.moveStep(trip, choose(trip.steps)?.id, 'later')),
-  deleteStep: withTripFields((trip, choose) => planSteps.deleteStep(trip, choose(trip.steps)?.id)),
+  saveStep: createTripFieldsOperation((trip) =>
+    planSteps.upsertStep(trip, { ...CUSTOM_STEP, note: 'Bring a rug' }),
+  ),
+  checkStep: createTripFieldsOperation((trip, choose) =>
+    planSteps.setStepChecked(trip, choose(trip.steps)?.id, true),
+  ),
+  moveStep: createTripFieldsOperation((trip, choose) =>
+    planSteps.moveStep(trip, choose(trip.steps)?.id, 'later'),
+  ),
+  deleteStep: createTripFieldsOperation((trip, choose) => planSteps.deleteStep(trip, choose(trip.steps)?.id)),
 
-  setDayBag: withTrip((data, trip, context) => tripGuides.setDayBagPreset(data, trip.id, 'preset', context)),
-  attachChallenge: withTrip((data, trip, context, choose) =>
+  setDayBag: createTripOperation((data, trip, context) =>
+    tripGuides.setDayBagPreset(data, trip.id, 'preset', context),
+  ),
+  attachChallenge: createTripOperation((data, trip, context, choose) =>
     tripGuides.setChallengeAttached(data, trip.id, 'challenge', choose([true, false]), context),
   ),
-  checkChallenge: withTrip((data, trip, context) =>
+  checkChallenge: createTripOperation((data, trip, context) =>
     tripGuides.setChallengeChecked(data, trip.id, 'challenge', true, context),
   ),
 
-  addItems: withTrip((data, trip, context) =>
+  addItems: createTripOperation((data, trip, context) =>
     checklist.addItems(
       data,
       { tripId: trip.id, list: 'packing' },
@@ -117,25 +125,27 @@ export const USER_OPERATIONS = {
       context,
     ),
   ),
-  updateItem: withRecord('checklist', (data, item, context) =>
+  updateItem: createRecordOperation('checklist', (data, item, context) =>
     checklist.updateItem(data, item.id, { checked: !item.checked, essential: true, label: 'Boots' }, context),
   ),
-  deleteItem: withRecord('checklist', (data, item) => checklist.deleteItem(data, item.id)),
+  deleteItem: createRecordOperation('checklist', (data, item) => checklist.deleteItem(data, item.id)),
   restoreItem: (data, context) => checklist.restoreItem(data, DELETED_ITEM, 0, context),
 
-  addCategory: withTrip((data, trip, context) =>
+  addCategory: createTripOperation((data, trip, context) =>
     budget.addSuggestedCategory(data, { tripId: trip.id, nameId: 'stay', currency: 'PLN' }, context),
   ),
-  editCategory: withRecord('budget', (data, category, context) =>
+  editCategory: createRecordOperation('budget', (data, category, context) =>
     budget.saveCategory(data, { ...category, planned: 500 }, context),
   ),
-  addExpense: withRecord('budget', (data, category, context) =>
+  addExpense: createRecordOperation('budget', (data, category, context) =>
     budget.addExpense(data, category, 3999, context),
   ),
-  replaceCurrency: withRecord('budget', (data, { tripId, currency }, context) =>
+  replaceCurrency: createRecordOperation('budget', (data, { tripId, currency }, context) =>
     budget.replaceCurrency(data, { tripId, oldCurrency: currency, newCurrency: 'USD' }, context),
   ),
-  deleteCategory: withRecord('budget', (data, category) => budget.deleteCategory(data, category.id)),
+  deleteCategory: createRecordOperation('budget', (data, category) =>
+    budget.deleteCategory(data, category.id),
+  ),
 
   addEntry: (data, context, choose) =>
     entries.saveEntry(
@@ -147,9 +157,9 @@ export const USER_OPERATIONS = {
       },
       context,
     ),
-  editEntry: withRecord('journal', (data, entry, context) =>
+  editEntry: createRecordOperation('journal', (data, entry, context) =>
     entries.saveEntry(data, { ...createDraftFromEntry(entry), tag: 'repeat' }, context),
   ),
-  deleteEntry: withRecord('journal', (data, entry) => entries.deleteEntry(data, entry.id)),
+  deleteEntry: createRecordOperation('journal', (data, entry) => entries.deleteEntry(data, entry.id)),
   restoreEntry: (data, context) => entries.restoreEntry(data, DELETED_ENTRY, context),
 };

@@ -1,4 +1,4 @@
-import { press, renderApp } from '../renderApp';
+import { press, renderApp } from '../../renderApp';
 
 export async function openSettings(options) {
   const services = await renderApp(options);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { advanceTime } from './renderApp';
+import { advanceTime } from '../../renderApp';
 
 const VIEWPORT = { width: 390, height: 100_000 };
 

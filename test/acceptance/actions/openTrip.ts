@@ -1,5 +1,5 @@
-import { createTrip } from './fakes/records';
-import { press, renderApp } from './renderApp';
+import { createTrip } from '../../fakes/records';
+import { press, renderApp } from '../../renderApp';
 
 /** Launches the app on `collections` and opens the Lake Bohinj trip from the board. Returns the services. */
 export async function openTrip(collections = {}) {

@@ -1,5 +1,5 @@
-import { createTrip } from './fakes/records';
-import { press, renderApp } from './renderApp';
+import { createTrip } from '../../fakes/records';
+import { press, renderApp } from '../../renderApp';
 
 export const LAKE_TRIP = createTrip({ title: 'Bohinj', startDate: '2099-06-11' });
 export const CITY_TRIP = createTrip({
