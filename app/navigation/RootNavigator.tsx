@@ -54,7 +54,12 @@ export function RootNavigator() {
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.ground } }}>
       <Stack.Navigator
         initialRouteName="Home"
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // A swipe from anywhere, the default from iOS 26, would take drags from sliders and carousels.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {ROUTE_NAMES.map((routeName) => (
           <Stack.Screen key={routeName} name={routeName} getComponent={SCREEN_LOADERS[routeName]} />

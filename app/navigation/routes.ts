@@ -9,8 +9,8 @@ export type RootStackParamList = {
   Home: undefined;
   Quiz: undefined;
   Results: undefined;
-  ScenarioDetail: { scenarioId: string; variantKind?: VariantKind };
-  Board: undefined;
+  ScenarioDetail: { scenarioId: string; variantKind?: VariantKind; isOpenedFromTrip?: boolean };
+  Board: { tab: 'trips' | 'favorites' } | undefined;
 
   Explore: undefined;
   ScenarioList: { listId: ScenarioListId };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 import type { Locale } from '../i18n/locale';
 import type { Language } from './language';
 import type { Settings } from './userData';
@@ -28,6 +29,9 @@ export interface DatePickerProps {
   localeTag: string;
   isDark: boolean;
   accentColor: string;
+  /** An inline calendar reports every change, a turn of its month wheel included. The field then confirms. */
+  onPreview: (date: Date) => void;
+  /** A dialog reports the date that its own button confirmed. */
   onPick: (date: Date) => void;
   onDismiss: () => void;
 }
@@ -59,6 +63,7 @@ export interface AppearanceService {
   applyTheme(theme: Settings['theme']): void;
   isMotionReduced(): Promise<boolean>;
   isTransparencyReduced(): Promise<boolean>;
+  focusScreenReader(view: View): void;
 }
 
 /** Everything that the app takes from its host. The entry points and the tests each pass their own. */

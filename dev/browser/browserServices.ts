@@ -11,6 +11,7 @@ export const browserServices: Services = {
     ...nativeServices.appearance,
     applyTheme: () => {},
     isTransparencyReduced: async () => false,
+    focusScreenReader: () => {},
   },
   files: browserFileService,
   DatePicker: BrowserDatePicker,

@@ -4,7 +4,7 @@ import { createI18n } from '../../app/i18n/createI18n';
 import { loadLocale } from '../../app/i18n/loadLocale';
 import type { Language } from '../../app/types/language';
 
-export interface PhoneOptions {
+interface PhoneOptions {
   url: string;
   language: Language;
   viewport: { width: number; height: number };

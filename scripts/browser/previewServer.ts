@@ -6,7 +6,7 @@ import sirv from 'sirv';
 
 const PREVIEW_DIRECTORY = path.resolve('dev/output/preview');
 
-export interface Preview {
+interface Preview {
   url: string;
   close(): void;
 }

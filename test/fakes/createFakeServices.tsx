@@ -37,6 +37,7 @@ export function createFakeServices({ now = new Date(2027, 4, 30, 9, 41), device 
       applyTheme: jest.fn(),
       isMotionReduced: async () => false,
       isTransparencyReduced: async () => false,
+      focusScreenReader: () => {},
     },
     files: {
       shareText: jest.fn(async () => {}),

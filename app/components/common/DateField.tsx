@@ -35,15 +35,17 @@ export function DateField({
   const { DatePicker, getNow } = useServices();
   const { colors, isDark } = useTheme();
   const { formatDate, localeTag } = useLanguage();
-  const [isPicking, setIsPicking] = useState(isInitiallyOpen);
+  const getInitialDate = () => (value ? parseCalendarDate(value) : getNow());
+  // Null while the picker is closed.
+  const [pendingDate, setPendingDate] = useState(isInitiallyOpen ? getInitialDate : null);
 
   function togglePicker() {
     Keyboard.dismiss();
-    setIsPicking(!isPicking);
+    setPendingDate(pendingDate ? null : getInitialDate());
   }
 
   function pickDate(date: Date) {
-    setIsPicking(false);
+    setPendingDate(null);
     onChange(toCalendarDate(date));
   }
 
@@ -69,18 +71,23 @@ export function DateField({
           />
         )}
       </Row>
-      {isPicking && (
+      {pendingDate && (
         <>
           <DatePicker
-            value={value ? parseCalendarDate(value) : getNow()}
+            value={pendingDate}
             localeTag={localeTag}
             isDark={isDark}
             accentColor={colors.progressFill}
+            onPreview={setPendingDate}
             onPick={pickDate}
-            onDismiss={() => setIsPicking(false)}
+            onDismiss={() => setPendingDate(null)}
           />
-          {/* The iOS calendar reports no change for the day that it opens on. */}
-          <Button label={t('common.today')} variant="soft" isCompact onPress={() => pickDate(getNow())} />
+          <Button
+            icon="checkmark"
+            label={t('common.useDate', { date: formatDate(pendingDate, 'full') })}
+            isCompact
+            onPress={() => pickDate(pendingDate)}
+          />
         </>
       )}
     </Column>

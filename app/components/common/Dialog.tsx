@@ -19,6 +19,8 @@ interface DialogProps extends PropsWithChildren {
   message?: string;
   icon?: IconName;
   confirmLabel: string;
+  /** Replaces "Couldn't save — try again". */
+  failureMessage?: string;
   /**
    * Return the promise of a `useSilentSave` call: the dialog closes when it resolves to true, and shows
    * the failure when it resolves to false. Return nothing to stay open, as after a validation error.
@@ -36,6 +38,7 @@ export function Dialog({
   message,
   icon,
   confirmLabel,
+  failureMessage,
   onConfirm,
   onClose,
   onCancel,
@@ -63,6 +66,7 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={[styles.dialog, { backgroundColor: colors.solid, borderColor: colors.border }]}
           >
@@ -77,7 +81,7 @@ export function Dialog({
               {children}
             </ScrollView>
             <Column gap={SPACING.md} style={styles.actions}>
-              {hasFailed && <ErrorText message={t('common.saveFailed')} />}
+              {hasFailed && <ErrorText message={failureMessage ?? t('common.saveFailed')} />}
               <Row isWrapping gap={SPACING.md}>
                 <Button label={t('common.cancel')} variant="neutral" onPress={cancel} style={styles.button} />
                 <Button label={confirmLabel} onPress={submitDialog} style={styles.button} />

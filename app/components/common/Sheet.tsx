@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -15,6 +15,7 @@ import Animated, { FadeIn, FadeOut, ReduceMotion } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OVERLAY_COLORS } from '../../constants/colors';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../constants/layout';
+import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -36,9 +37,15 @@ const MAX_HEIGHT_FRACTION = 0.82;
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors, isMotionReduced } = useTheme();
+  const { appearance } = useServices();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const titleRef = useRef<View>(null);
   useRegisterOpenSheet();
+
+  function focusTitle(snapIndex: number) {
+    if (snapIndex >= 0 && titleRef.current) appearance.focusScreenReader(titleRef.current);
+  }
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -66,6 +73,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          onChange={focusTitle}
           onClose={onClose}
           overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
           maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
@@ -75,9 +83,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}>
               <Row>
-                <AppText preset="heading" role="heading" style={styles.title}>
-                  {title}
-                </AppText>
+                <View ref={titleRef} accessible role="heading" style={styles.title}>
+                  <AppText preset="heading">{title}</AppText>
+                </View>
                 <RoundButton
                   icon="close"
                   variant="plain"

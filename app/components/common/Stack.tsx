@@ -20,6 +20,8 @@ export function Row({
 }: StackProps & { isWrapping?: boolean }) {
   return (
     <View
+      // The renderer would otherwise flatten a view that only lays out, and drop its role and label.
+      collapsable={viewProps.role === undefined}
       style={[
         { flexDirection: 'row', alignItems: 'center', gap },
         isFlexible && { flex: 1 },

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { applyOpacity } from '../../constants/colors';
 import { RADII, SPACING } from '../../constants/layout';
 import { getTextStyle } from '../../constants/typography';
 import { useLanguage } from '../../contexts/LanguageContext';
@@ -79,7 +80,12 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.progressFill}
+          // Android paints the selection in exactly this color, so it must be translucent there.
+          selectionColor={
+            Platform.OS === 'android' ? applyOpacity(colors.progressFill, 0.3) : colors.progressFill
+          }
+          cursorColor={colors.progressFill}
+          selectionHandleColor={colors.progressFill}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {

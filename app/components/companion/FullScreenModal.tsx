@@ -20,7 +20,11 @@ export function FullScreenModal({ label, onClose, children }: FullScreenModalPro
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View onAccessibilityEscape={onClose} style={[styles.content, { backgroundColor: colors.ground }]}>
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.content, { backgroundColor: colors.ground }]}
+      >
         {children}
       </View>
     </Modal>

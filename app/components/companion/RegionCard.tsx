@@ -55,7 +55,7 @@ export function RegionCard({ scenario }: { scenario: Scenario }) {
           />
         </TileGrid>
         {greeting && (
-          <Column accessible gap={2} style={[styles.greeting, { backgroundColor: colors.linkSoft }]}>
+          <Column gap={2} style={[styles.greeting, { backgroundColor: colors.linkSoft }]}>
             <AppText preset="overline" color="link" isCentered>
               {t('companion.region.greeting')}
             </AppText>

@@ -69,7 +69,7 @@ export function ScopeControl() {
 }
 
 const styles = StyleSheet.create({
-  radii: { flexGrow: 1, flexShrink: 1 },
+  radii: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
   radius: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   city: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
 });

@@ -25,6 +25,7 @@ export function DeleteAllButton() {
           title={t('settings.deleteAll.dialogTitle')}
           message={t('settings.deleteAll.message')}
           confirmLabel={t('settings.deleteAll.confirm')}
+          failureMessage={t('settings.deleteAll.failed')}
           onConfirm={deleteAllData}
           onClose={() => setIsDialogOpen(false)}
         >

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useExportBackup } from '../../hooks/settings/useExportBackup';
 import { useLastExportDate } from '../../hooks/settings/useLastExportDate';
 import { ActionCard } from '../common/ActionCard';
-import { Dialog } from '../common/Dialog';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
 
 export function ExportCard() {
   const { t } = useTranslation();
-  const { isExporting, incompleteCollectionNames, exportBackup } = useExportBackup();
+  const { isExporting, hasDrafts, incompleteCollectionNames, exportBackup } = useExportBackup();
   const lastExportDate = useLastExportDate();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
 
@@ -19,6 +21,11 @@ export function ExportCard() {
     .map((name) => t(`storage.collections.${name}`))
     .join(t('common.listSeparator'));
 
+  function exportIncompleteBackup() {
+    setIsWarningOpen(false);
+    void exportBackup();
+  }
+
   return (
     <>
       <ActionCard
@@ -28,18 +35,14 @@ export function ExportCard() {
         subtitle={isExporting ? t('settings.export.busy') : statusText}
         onPress={incompleteCollectionNames.length > 0 ? () => setIsWarningOpen(true) : exportBackup}
       />
+      {hasDrafts && <Notice tone="warning" icon="pencil" message={t('settings.export.draftsExcluded')} />}
       {isWarningOpen && (
-        <Dialog
-          icon="warning"
-          title={t('settings.export.incompleteTitle')}
-          message={t('settings.export.incompleteMessage')}
-          confirmLabel={t('settings.export.incompleteConfirm')}
-          // The dialog closes after either outcome, which a toast then reports.
-          onConfirm={() => exportBackup().then(() => true)}
-          onClose={() => setIsWarningOpen(false)}
-        >
+        // Not a Dialog: on iOS, closing a modal would also dismiss the share sheet that it presents.
+        <Sheet title={t('settings.export.incompleteTitle')} onClose={() => setIsWarningOpen(false)}>
+          <AppText color="muted">{t('settings.export.incompleteMessage')}</AppText>
           <Notice tone="warning" icon="alert-circle" message={t('storage.affected', { collections })} />
-        </Dialog>
+          <Button label={t('settings.export.incompleteConfirm')} onPress={exportIncompleteBackup} />
+        </Sheet>
       )}
     </>
   );

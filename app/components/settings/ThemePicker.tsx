@@ -48,7 +48,13 @@ export function ThemePicker() {
             </View>
             <Row isWrapping gap={SPACING.xxs} style={styles.caption}>
               {isSelected && <Icon name="checkmark-circle" size={16} color="accent" />}
-              <AppText preset="label" color={isSelected ? 'accent' : 'text'} isCentered style={styles.label}>
+              <AppText
+                preset="label"
+                color={isSelected ? 'accent' : 'text'}
+                isCentered
+                maxFontSizeMultiplier={1.4}
+                style={styles.label}
+              >
                 {t(`settings.theme.${theme}`)}
               </AppText>
             </Row>

@@ -11,7 +11,7 @@ function AndroidDateDialog({ value, onPick, onDismiss }: DatePickerProps) {
   return null;
 }
 
-function IosCalendar({ value, localeTag, isDark, accentColor, onPick }: DatePickerProps) {
+function IosCalendar({ value, localeTag, isDark, accentColor, onPreview }: DatePickerProps) {
   return (
     <DateTimePicker
       value={value}
@@ -20,7 +20,9 @@ function IosCalendar({ value, localeTag, isDark, accentColor, onPick }: DatePick
       locale={localeTag}
       themeVariant={isDark ? 'dark' : 'light'}
       accentColor={accentColor}
-      onValueChange={(_, date) => onPick(date)}
+      onValueChange={(_, date) => onPreview(date)}
+      // The calendar has a fixed width, which on a small phone reaches into the card's padding.
+      style={{ alignSelf: 'center' }}
     />
   );
 }

@@ -5,4 +5,5 @@ export const appearanceService: AppearanceService = {
   applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   isMotionReduced: () => AccessibilityInfo.isReduceMotionEnabled(),
   isTransparencyReduced: () => AccessibilityInfo.isReduceTransparencyEnabled(),
+  focusScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

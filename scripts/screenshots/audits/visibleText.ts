@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-export interface TextLine {
+interface TextLine {
   text: string;
   /** Red, green and blue, 0 to 255. */
   color: number[];

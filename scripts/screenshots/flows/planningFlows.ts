@@ -92,7 +92,7 @@ export const PLANNING_FLOWS: Flow[] = [
       await tap(t('planning.menu.open'));
       await tap(t('planning.menu.shareCalendar'));
       await capture('planning-date-sheet');
-      await tap(t('common.today'));
+      await tap(new RegExp(t('common.useDate', { date: '.*2027.*' })));
       await tap(t('common.close'));
       await tap(t('common.back'));
       await tap(t('catalog.timesOfDay.afternoon'));

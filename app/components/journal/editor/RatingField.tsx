@@ -15,7 +15,6 @@ import { RATINGS } from '../RatingHearts';
 /** A slider always has a value, so the position before rating 1 stands for "not rated". */
 const UNRATED_POSITION = 0;
 const MAX_POSITION = RATINGS.length;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function RatingField({ form }: { form: EntryForm }) {
   const { t } = useTranslation();
@@ -65,7 +64,10 @@ export function RatingField({ form }: { form: EntryForm }) {
         aria-valuemax={MAX_POSITION}
         aria-valuenow={position}
         aria-valuetext={ratingName}
-        accessibilityActions={ADJUST_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: t('journal.editor.raiseRating') },
+          { name: 'decrement', label: t('journal.editor.lowerRating') },
+        ]}
         onAccessibilityAction={adjustPosition}
       >
         <Row style={styles.marks}>
