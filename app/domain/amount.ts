@@ -82,3 +82,8 @@ export function validateAmount(text: string, locale: string): AmountResult {
   const amount = Number(integerText.replace(/\D/g, '') + decimalDigits.padEnd(2, '0'));
   return amount > MAX_AMOUNT ? createErrorResult('tooLarge') : { amount, error: null };
 }
+
+/** Returns hundredths, or null when `text` is not an amount. A form calls `validateAmount` for the cause. */
+export function parseAmount(text: string, locale: string): number | null {
+  return validateAmount(text, locale).amount;
+}

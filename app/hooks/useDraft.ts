@@ -1,20 +1,20 @@
-import { useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { useRepository } from '../contexts/UserDataContext';
 import { parseJson } from '../domain/json';
 
 interface Draft<Value> {
   value: Value;
-  /** True from the first edit until `discardDraft`, across restarts. */
-  hasDraft: boolean;
+  /** For use after an await, when `value` may be stale. */
+  getLatestValue: () => Value;
   setValue: (value: Value) => void;
   /** Returns to `savedValue`. Call it after a successful save, and when the user cancels. */
   discardDraft: () => void;
 }
 
 /**
- * Form state that survives Back and a killed process. `draftId` must not change while the component is
- * mounted, and contains the id of the record that it belongs to, so that it is removed with that record.
+ * Form state that survives Back and a killed process. `draftId` contains the id of the record that it
+ * belongs to, so that it is removed with that record.
  */
 export function useDraft<Value>(
   draftId: string,
@@ -22,21 +22,17 @@ export function useDraft<Value>(
   savedValue: Value,
 ): Draft<Value> {
   const { drafts } = useRepository();
-  const [draft, setDraft] = useState<{ value: Value } | null>(() => {
-    const storedValue = parseJson(drafts.get(draftId) ?? '');
-    return v.is(schema, storedValue) ? { value: storedValue } : null;
-  });
+  const draftText = useSyncExternalStore(drafts.subscribe, () => drafts.get(draftId));
+
+  function parseValue(text: string | undefined): Value {
+    const storedValue = text === undefined ? undefined : parseJson(text);
+    return v.is(schema, storedValue) ? storedValue : savedValue;
+  }
 
   return {
-    value: draft ? draft.value : savedValue,
-    hasDraft: draft !== null,
-    setValue: (value) => {
-      setDraft({ value });
-      drafts.set(draftId, JSON.stringify(value));
-    },
-    discardDraft: () => {
-      setDraft(null);
-      drafts.remove(draftId);
-    },
+    value: parseValue(draftText),
+    getLatestValue: () => parseValue(drafts.get(draftId)),
+    setValue: (value) => drafts.set(draftId, JSON.stringify(value)),
+    discardDraft: () => drafts.remove(draftId),
   };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardEmptyState, type BoardTab } from '../components/board/BoardEmptyState';
 import { TripCard } from '../components/board/TripCard';
@@ -21,9 +20,9 @@ function getRowKey(row: BoardRow): string {
   return row.kind === 'trip' ? row.trip.id : row.scenario.id;
 }
 
-export function BoardScreen({ navigation }: ScreenProps<'Board'>) {
+export function BoardScreen({ navigation, route }: ScreenProps<'Board'>) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<BoardTab>('trips');
+  const tab = route.params?.tab ?? 'trips';
   const trips = useUserData((data) => data.trips);
   const favorites = useFavoriteScenarios();
   const isEmpty = trips.length === 0 && favorites.length === 0;
@@ -63,7 +62,7 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>) {
       listHeader={
         <SegmentedControl<BoardTab>
           selectedValue={tab}
-          onSelect={setTab}
+          onSelect={(selectedTab) => navigation.setParams({ tab: selectedTab })}
           segments={[
             { value: 'trips', label: t('board.trips'), icon: 'bookmark' },
             { value: 'favorites', label: t('board.favorites'), icon: 'heart' },

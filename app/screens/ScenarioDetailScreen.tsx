@@ -7,10 +7,17 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function ScenarioDetailScreen({ navigation, route }: ScreenProps<'ScenarioDetail'>) {
   const { t } = useTranslation();
-  const { scenarioId, variantKind } = route.params;
+  const { scenarioId, variantKind, isOpenedFromTrip } = route.params;
   const scenario = getScenario(scenarioId);
   if (scenario)
-    return <ScenarioDetail key={scenarioId} scenario={scenario} initialVariantKind={variantKind} />;
+    return (
+      <ScenarioDetail
+        key={scenarioId}
+        scenario={scenario}
+        initialVariantKind={variantKind}
+        onReturnToTrip={isOpenedFromTrip ? () => navigation.goBack() : undefined}
+      />
+    );
   return (
     <Screen sceneId="mountain" title={t('common.appName')}>
       <EmptyState

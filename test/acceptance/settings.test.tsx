@@ -63,7 +63,7 @@ describe('acceptance check 12: deleting all data', () => {
     const { store } = await openSettings({ data: SAVED_DATA });
     store.rejectWrite();
     await deleteAllData();
-    expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
+    expect(screen.getByText('Not everything could be deleted — try again')).toBeOnTheScreen();
   });
 });
 

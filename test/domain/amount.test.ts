@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatAmount, formatMoney, validateAmount } from '../../app/domain/amount';
+import { formatAmount, formatMoney, parseAmount, validateAmount } from '../../app/domain/amount';
 import { getLocaleTag } from '../../app/domain/language';
 import { LANGUAGES } from '../../app/types/language';
 import { MAX_AMOUNT } from '../../app/types/userData';
@@ -20,9 +20,7 @@ const amounts = fc.oneof(
   fc.integer({ min: 0, max: 20_000 }).map((units) => units * 100),
 );
 
-const parseAmount = (text, locale) => validateAmount(text, locale).amount;
-
-describe('validateAmount: the amount', () => {
+describe('parseAmount', () => {
   it.each(LOCALES)('accepts a decimal comma and a decimal point in %s', (locale) => {
     expect([parseAmount('39,99', locale), parseAmount('39.99', locale)]).toEqual([3999, 3999]);
   });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../contexts/ToastContext';
 import { replacePlan } from '../../domain/trips/replacePlan';
+import { useItemLabel } from '../../hooks/preparation/useChecklist';
 import { useSilentSave } from '../../hooks/useSave';
 import type { Scenario } from '../../types/catalog';
 import type { Trip } from '../../types/userData';
@@ -17,11 +18,12 @@ export function ResetPlanButton({ trip, scenario }: ResetPlanButtonProps) {
   const { t } = useTranslation();
   const saveSilently = useSilentSave();
   const showToast = useShowToast();
+  const getLabel = useItemLabel();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function resetPlan() {
     const isSaved = await saveSilently((data, context) =>
-      replacePlan(data, trip.id, scenario, trip.variantKind, context),
+      replacePlan(data, trip.id, scenario, trip.variantKind, getLabel, context),
     );
     if (isSaved) showToast({ message: t('planning.editor.resetDone') });
     return isSaved;

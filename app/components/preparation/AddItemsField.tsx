@@ -27,7 +27,12 @@ export function AddItemsField({ tripId, list }: ChecklistId) {
   const repository = useRepository();
   const getLabel = useItemLabel();
   const addItems = useAddItems({ tripId, list });
-  const { value: text, setValue, discardDraft } = useDraft(`newItems:${tripId}:${list}`, draftSchema, '');
+  const {
+    value: text,
+    getLatestValue,
+    setValue,
+    discardDraft,
+  } = useDraft(`newItems:${tripId}:${list}`, draftSchema, '');
   const [error, setError] = useState<NewItemsError | null>(null);
   const label = t(`preparation.checklist.${list}.addField`);
 
@@ -41,7 +46,11 @@ export function AddItemsField({ tripId, list }: ChecklistId) {
     const listItems = getListItems(repository.getSnapshot().data.checklist, { tripId, list });
     const newError = validateNewItems(candidates, listItems, getLabel);
     setError(newError);
-    if (!newError && (await addItems(candidates))) discardDraft();
+    if (newError || !(await addItems(candidates))) return;
+    // The user may have started the next item while this one was being written.
+    const latestText = getLatestValue();
+    if (latestText === text) discardDraft();
+    else if (latestText.startsWith(text)) setValue(latestText.slice(text.length));
   }
 
   return (
@@ -51,7 +60,7 @@ export function AddItemsField({ tripId, list }: ChecklistId) {
           {/* A single-line native TextInput drops pasted line breaks. The return key still submits. */}
           <TextField
             multiline
-            numberOfLines={Math.min(MAX_VISIBLE_LINE_COUNT, text.split('\n').length)}
+            numberOfLines={text === '' ? 1 : MAX_VISIBLE_LINE_COUNT}
             submitBehavior="submit"
             enterKeyHint="done"
             isLabelHidden

@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import {
-  addSuggestedCategory,
-  getUnusedSuggestionIds,
-  type SuggestionId,
-} from '../../domain/preparation/budget';
+import { addSuggestedCategory, type SuggestionId } from '../../domain/preparation/budget';
 import { useBudget } from '../../hooks/preparation/useBudget';
 import { useSave } from '../../hooks/useSave';
 import { Chip } from '../common/Chip';
@@ -17,8 +13,7 @@ export function CategorySuggestions({ tripId }: { tripId: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const save = useSave();
-  const { categories, defaultCurrency } = useBudget(tripId);
-  const suggestionIds = getUnusedSuggestionIds(categories);
+  const { suggestionIds, defaultCurrency } = useBudget(tripId);
   if (suggestionIds.length === 0) return null;
 
   function addCategory(nameId: SuggestionId) {

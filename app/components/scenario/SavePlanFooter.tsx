@@ -9,11 +9,14 @@ import { Column } from '../common/Stack';
 interface SavePlanFooterProps {
   scenario: Scenario;
   plan: Plan;
+  /** Set when `plan` is that of the trip on the previous screen. */
+  onReturnToTrip?: () => void;
 }
 
-export function SavePlanFooter({ scenario, plan }: SavePlanFooterProps) {
+export function SavePlanFooter({ scenario, plan, onReturnToTrip }: SavePlanFooterProps) {
   const { t } = useTranslation();
   const { isSaved, saveOrOpenTrip } = useSaveScenario(scenario, plan.variantKind);
+  const hasTrip = isSaved || onReturnToTrip !== undefined;
   const dayCountText = t('catalog.dayCount', { count: plan.dayTitleIds.length });
   const stepCountText = t('catalog.stepCount', { count: plan.steps.length });
   const isNamedByLength = ['oneDay', 'threeDay', 'sevenDay'].includes(plan.variantKind);
@@ -26,10 +29,10 @@ export function SavePlanFooter({ scenario, plan }: SavePlanFooterProps) {
         </AppText>
       </Column>
       <Button
-        variant={isSaved ? 'success' : 'primary'}
-        icon={isSaved ? 'checkmark-circle' : 'bookmark'}
-        label={isSaved ? t('scenario.openTrip') : t('scenario.saveToBoard')}
-        onPress={saveOrOpenTrip}
+        variant={hasTrip ? 'success' : 'primary'}
+        icon={hasTrip ? 'checkmark-circle' : 'bookmark'}
+        label={hasTrip ? t('scenario.openTrip') : t('scenario.saveToBoard')}
+        onPress={onReturnToTrip ?? saveOrOpenTrip}
         style={{ flex: 3 }}
       />
     </>

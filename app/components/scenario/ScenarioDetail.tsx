@@ -23,9 +23,11 @@ import { ScenarioOverview } from './ScenarioOverview';
 interface ScenarioDetailProps {
   scenario: Scenario;
   initialVariantKind?: VariantKind;
+  /** Set when the previous screen is a trip with `initialVariantKind`. */
+  onReturnToTrip?: () => void;
 }
 
-export function ScenarioDetail({ scenario, initialVariantKind }: ScenarioDetailProps) {
+export function ScenarioDetail({ scenario, initialVariantKind, onReturnToTrip }: ScenarioDetailProps) {
   const { t } = useTranslation();
   const { getScenarioText, getLocationNames } = useCatalogText();
   const [variantKind, setVariantKind] = useState(initialVariantKind ?? getDefaultVariantKind(scenario));
@@ -41,7 +43,13 @@ export function ScenarioDetail({ scenario, initialVariantKind }: ScenarioDetailP
       subtitle={`${countryName} · ${regionName}`}
       hero={<ScenarioHero scenario={scenario} />}
       headerAction={<FavoriteButton scenarioId={scenario.id} title={title} variant="glass" />}
-      footer={<SavePlanFooter scenario={scenario} plan={plan} />}
+      footer={
+        <SavePlanFooter
+          scenario={scenario}
+          plan={plan}
+          onReturnToTrip={variantKind === initialVariantKind ? onReturnToTrip : undefined}
+        />
+      }
     >
       <ScenarioOverview scenario={scenario} />
       <MonthStrip bestMonths={scenario.bestMonths} />

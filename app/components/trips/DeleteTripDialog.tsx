@@ -21,7 +21,7 @@ export function DeleteTripDialog({ trip, onDeleted, onClose }: DeleteTripDialogP
   const showToast = useShowToast();
 
   async function saveDeletion() {
-    if (!(await saveSilently((data, context) => deleteTrip(data, trip.id, context)))) return false;
+    if (!(await saveSilently((data) => deleteTrip(data, trip.id)))) return false;
     repository.drafts.removeForRecord(trip.id);
     showToast({ message: t('planning.delete.done') });
     onDeleted?.();

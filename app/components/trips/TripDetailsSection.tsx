@@ -35,7 +35,7 @@ export function TripDetailsSection({ trip }: { trip: Trip }) {
               tripId={tripId}
               scenario={scenario}
               variantKind={variantKind}
-              isPlanEdited={trip.isPlanEdited}
+              hasStepChanges={trip.isPlanEdited || trip.steps.some((step) => step.checked)}
             />
             <Divider />
             <ListRow
@@ -43,7 +43,9 @@ export function TripDetailsSection({ trip }: { trip: Trip }) {
               tone="warning"
               title={t('planning.trip.destination')}
               subtitle={getScenarioText(scenario).destination}
-              onPress={() => navigation.navigate('ScenarioDetail', { scenarioId, variantKind })}
+              onPress={() =>
+                navigation.navigate('ScenarioDetail', { scenarioId, variantKind, isOpenedFromTrip: true })
+              }
             />
           </>
         )}

@@ -41,6 +41,15 @@ export function TripNoteSection({ tripId, field, savedText }: TripNoteSectionPro
     else draft.setValue({ baseText: savedText, text: nextText });
   }
 
+  function discardChanges() {
+    const discardedValue = draft.value;
+    draft.discardDraft();
+    showToast({
+      message: t('planning.notes.discarded'),
+      action: { label: t('common.undo'), onPress: () => draft.setValue(discardedValue) },
+    });
+  }
+
   async function saveNote() {
     if (text.trim().length > lengthLimit) return;
     Keyboard.dismiss();
@@ -68,7 +77,7 @@ export function TripNoteSection({ tripId, field, savedText }: TripNoteSectionPro
       />
       {isUnsaved && (
         <Row isWrapping style={styles.actions}>
-          <Button label={t('common.cancel')} variant="neutral" isCompact onPress={draft.discardDraft} />
+          <Button label={t('common.cancel')} variant="neutral" isCompact onPress={discardChanges} />
           <Button label={t(`planning.${field}.save`)} icon="checkmark" isCompact onPress={saveNote} />
         </Row>
       )}

@@ -4,6 +4,7 @@ import { VARIANT_ICONS } from '../../constants/icons';
 import { useShowToast } from '../../contexts/ToastContext';
 import { VARIANT_DAY_COUNTS } from '../../domain/plans/variants';
 import { replacePlan } from '../../domain/trips/replacePlan';
+import { useItemLabel } from '../../hooks/preparation/useChecklist';
 import { useSave, useSilentSave } from '../../hooks/useSave';
 import type { Scenario } from '../../types/catalog';
 import { VARIANT_KINDS, type VariantKind } from '../../types/plan';
@@ -16,19 +17,23 @@ interface VariantFieldProps {
   tripId: string;
   scenario: Scenario;
   variantKind: VariantKind;
-  isPlanEdited: boolean;
+  /** True when a step is edited or ticked, which a new plan may not keep. */
+  hasStepChanges: boolean;
 }
 
-export function VariantField({ tripId, scenario, variantKind, isPlanEdited }: VariantFieldProps) {
+export function VariantField({ tripId, scenario, variantKind, hasStepChanges }: VariantFieldProps) {
   const { t } = useTranslation();
   const save = useSave();
   const saveSilently = useSilentSave();
   const showToast = useShowToast();
+  const getLabel = useItemLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [unconfirmedKind, setUnconfirmedKind] = useState<VariantKind | null>(null);
 
   async function saveVariant(kind: VariantKind, saveChange: typeof save) {
-    const isSaved = await saveChange((data, context) => replacePlan(data, tripId, scenario, kind, context));
+    const isSaved = await saveChange((data, context) =>
+      replacePlan(data, tripId, scenario, kind, getLabel, context),
+    );
     if (isSaved) showToast({ message: t('planning.variant.changed') });
     return isSaved;
   }
@@ -36,7 +41,7 @@ export function VariantField({ tripId, scenario, variantKind, isPlanEdited }: Va
   function selectVariant(kind: VariantKind) {
     setIsSheetOpen(false);
     if (kind === variantKind) return;
-    if (isPlanEdited) setUnconfirmedKind(kind);
+    if (hasStepChanges) setUnconfirmedKind(kind);
     else void saveVariant(kind, save);
   }
 

@@ -1,4 +1,10 @@
-import { EMPTY_USER_DATA, type CollectionName, type Settings, type UserData } from '../../types/userData';
+import {
+  EMPTY_USER_DATA,
+  type CollectionName,
+  type JournalEntry,
+  type Settings,
+  type UserData,
+} from '../../types/userData';
 import type { Backup } from './backupFile';
 
 export type RecordCollectionName = Exclude<CollectionName, 'settings'>;
@@ -33,6 +39,17 @@ function mergeEditableRecords<Item extends { id: string; updatedAt: string }>(
     }
   }
   return [...recordsById.values()];
+}
+
+/** Deleting a trip unlinks its entries without editing them. Restoring the trip links them again. */
+function restoreTripLinks(entries: JournalEntry[], backupEntries: JournalEntry[]): JournalEntry[] {
+  const backupEntriesById = new Map(backupEntries.map((entry) => [entry.id, entry]));
+  return entries.map((entry) => {
+    const backupEntry = backupEntriesById.get(entry.id);
+    const wasUnlinked =
+      entry.tripId === null && backupEntry?.tripId && backupEntry.updatedAt === entry.updatedAt;
+    return wasUnlinked ? { ...entry, tripId: backupEntry.tripId } : entry;
+  });
 }
 
 /** Adds the records whose key is missing, and sorts oldest first if it added any. */
@@ -79,7 +96,7 @@ export function mergeBackup(data: UserData, backup: Backup): UserData {
     trips,
     checklist: mergeEditableRecords(data.checklist, backup.data.checklist.filter(hasTrip)),
     budget: mergeEditableRecords(data.budget, backup.data.budget.filter(hasTrip)),
-    journal: mergeEditableRecords(data.journal, backupEntries),
+    journal: restoreTripLinks(mergeEditableRecords(data.journal, backupEntries), backupEntries),
     favorites: mergeImmutableRecords(
       data.favorites,
       backup.data.favorites,

@@ -10,19 +10,30 @@ export function findEntry(data: UserData, entryId: string | undefined): JournalE
   return data.journal.find((entry) => entry.id === entryId);
 }
 
+/** An unchanged link is kept as it is, because its trip may be deleted or unreadable. */
+function getTripLink(
+  data: UserData,
+  draft: EntryDraft,
+  savedEntry?: JournalEntry,
+): Pick<JournalEntry, 'tripId' | 'archetypeId'> {
+  const trip = data.trips.find(({ id }) => id === draft.tripId);
+  if (trip) return { tripId: trip.id, archetypeId: trip.archetypeId };
+  const isLinkUnchanged =
+    savedEntry !== undefined && (savedEntry.tripId === draft.tripId || savedEntry.tripId === null);
+  return isLinkUnchanged
+    ? { tripId: savedEntry.tripId, archetypeId: savedEntry.archetypeId }
+    : { tripId: null, archetypeId: null };
+}
+
 /** Inserts or replaces the entry with `draft.id`. Throws when `findInvalidField` rejects `draft`. */
 export function saveEntry(data: UserData, draft: EntryDraft, context: ChangeContext): UserDataChange {
   const invalidField = findInvalidField(draft);
   if (invalidField) throw new Error(`Entry "${draft.id}" has an invalid ${invalidField}`);
 
   const savedEntry = findEntry(data, draft.id);
-  const trip = data.trips.find(({ id }) => id === draft.tripId);
-  // An entry whose trip was deleted has no tripId and keeps its archetype. Unlinking a trip clears both.
-  const retainedArchetypeId = savedEntry?.tripId === null ? savedEntry.archetypeId : null;
   const entry: JournalEntry = {
     id: draft.id,
-    tripId: trip?.id ?? null,
-    archetypeId: trip?.archetypeId ?? retainedArchetypeId,
+    ...getTripLink(data, draft, savedEntry),
     category: draft.category,
     tag: draft.tag,
     title: draft.title.trim(),

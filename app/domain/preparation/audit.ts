@@ -33,6 +33,14 @@ export function getMissingEssentials(items: ChecklistItem[]): ChecklistItem[] {
   return items.filter((item) => item.essential && !item.checked);
 }
 
+/** When both checklists have fractional points, documents absorb the rounding so that the parts total the score. */
+function roundPoints(points: Record<ReadinessPart, number>): Record<ReadinessPart, number> {
+  const packing = roundProgress(points.packing, READINESS_WEIGHTS.packing);
+  if (Number.isInteger(points.documents)) return { ...points, packing };
+  const documents = Math.round(points.packing + points.documents) - packing;
+  return { ...points, packing, documents: Math.min(documents, READINESS_WEIGHTS.documents - 1) };
+}
+
 export function auditTrip(trip: Trip, data: Pick<UserData, 'checklist' | 'budget'>): TripAudit {
   const items = getTripRecords(data.checklist, trip.id);
   const exactPoints = getReadinessPoints(trip, data);
@@ -45,11 +53,7 @@ export function auditTrip(trip: Trip, data: Pick<UserData, 'checklist' | 'budget
   }
 
   return {
-    points: {
-      ...exactPoints,
-      packing: roundProgress(exactPoints.packing, READINESS_WEIGHTS.packing),
-      documents: roundProgress(exactPoints.documents, READINESS_WEIGHTS.documents),
-    },
+    points: roundPoints(exactPoints),
     progress: {
       packing: getChecklistProgress(items, 'packing'),
       documents: getChecklistProgress(items, 'documents'),

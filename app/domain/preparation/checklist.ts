@@ -41,11 +41,11 @@ export function getListItems(checklist: ChecklistItem[], { tripId, list }: Check
 }
 
 /** Returns the `candidates` whose label, ignoring case, is neither in `listItems` nor an earlier candidate's. */
-export function excludeDuplicates(
-  candidates: NewItem[],
+export function excludeDuplicates<Item extends NewItem>(
+  candidates: Item[],
   listItems: NewItem[],
   getLabel: GetItemLabel,
-): NewItem[] {
+): Item[] {
   const labels = new Set(listItems.map((item) => getLabel(item).toLowerCase()));
   return candidates.filter((candidate) => {
     const label = getLabel(candidate).toLowerCase();

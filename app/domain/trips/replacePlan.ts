@@ -2,6 +2,7 @@ import type { Scenario } from '../../types/catalog';
 import type { VariantKind } from '../../types/plan';
 import type { ChangeContext, TripStep, UserData, UserDataChange } from '../../types/userData';
 import { buildPlan } from '../plans/buildPlan';
+import { excludeDuplicates, type GetItemLabel } from '../preparation/checklist';
 import { createSeedItems } from './checklistSeeds';
 import { copyPlan } from './saveTrip';
 import { getTripRecords } from './tripRecords';
@@ -21,13 +22,14 @@ function getHeadingKey({ heading }: TripStep): string {
 /**
  * Replaces the trip's steps with the original plan of `variantKind`; its current variant resets the plan.
  * A checked step that is in both plans stays checked. The checklists gain the seeds that only the new
- * variant has, so an item that the user deleted does not return.
+ * variant has, unless the user has added an item with the same label.
  */
 export function replacePlan(
   data: UserData,
   tripId: string,
   scenario: Scenario,
   variantKind: VariantKind,
+  getLabel: GetItemLabel,
   context: ChangeContext,
 ): UserDataChange {
   const trip = data.trips.find(({ id }) => id === tripId);
@@ -43,9 +45,10 @@ export function replacePlan(
       ...createSeedItems(tripId, scenario, trip.variantKind, context),
     ].map((item) => item.labelId),
   );
-  const addedItems = createSeedItems(tripId, scenario, variantKind, context).filter(
+  const newSeeds = createSeedItems(tripId, scenario, variantKind, context).filter(
     (item) => !knownLabelIds.has(item.labelId),
   );
+  const addedItems = excludeDuplicates(newSeeds, getTripRecords(data.checklist, tripId), getLabel);
 
   return {
     ...updateTrip(data, tripId, () => ({ ...planFields, steps }), context),

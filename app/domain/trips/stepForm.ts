@@ -3,14 +3,16 @@ import { TIMES_OF_DAY } from '../../types/plan';
 import { MAX_LENGTHS, type TripStep } from '../../types/userData';
 import { fitsLength, isValidName } from '../text';
 
-export const stepFormSchema = v.object({
+/** A draft holds only edited fields, so an old one does not undo a later move of its step. */
+export const stepDraftSchema = v.object({
   stepId: v.string(),
-  heading: v.string(),
-  description: v.string(),
-  day: v.number(),
-  timeOfDay: v.picklist(TIMES_OF_DAY),
+  heading: v.exactOptional(v.string()),
+  description: v.exactOptional(v.string()),
+  day: v.exactOptional(v.number()),
+  timeOfDay: v.exactOptional(v.picklist(TIMES_OF_DAY)),
 });
-export type StepForm = v.InferOutput<typeof stepFormSchema>;
+
+export type StepForm = Required<v.InferOutput<typeof stepDraftSchema>>;
 
 /** A stored step with the text that the interface shows for it. */
 interface DisplayedStep {

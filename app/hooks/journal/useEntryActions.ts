@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useShowToast, type Toast } from '../../contexts/ToastContext';
+import { useShowToast } from '../../contexts/ToastContext';
 import { deleteEntry, restoreEntry, saveEntry } from '../../domain/journal/entries';
 import type { JournalEntry } from '../../types/userData';
-import { useSave, type Operation } from '../useSave';
+import { useSave, useSilentSave, type Operation } from '../useSave';
+import { useShowUndo } from '../useShowUndo';
 import { useTaskLock } from '../useTaskLock';
 import type { EntryForm } from './entryForm';
 
@@ -14,6 +15,8 @@ export function useEntryActions(form: EntryForm) {
   const navigation = useNavigation();
   const save = useSave();
   const showToast = useShowToast();
+  const saveSilently = useSilentSave();
+  const showUndo = useShowUndo();
   const runWithLock = useTaskLock();
 
   /** Resolves to false, without writing, for the second tap of a double tap. */
@@ -26,8 +29,7 @@ export function useEntryActions(form: EntryForm) {
     return isSaved ?? false;
   }
 
-  function closeEditor(toast: Toast) {
-    showToast(toast);
+  function closeEditor() {
     // The user may have pressed Back while the write was pending.
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -36,29 +38,28 @@ export function useEntryActions(form: EntryForm) {
     const draft = form.getValues();
     if (!(await saveOnce((data, context) => saveEntry(data, draft, context)))) return;
     form.removeDraft();
-    closeEditor({ message: t('journal.editor.saved') });
+    showToast({ message: t('journal.editor.saved') });
+    closeEditor();
   }
 
   async function removeEntry(entry: JournalEntry) {
     if (!(await saveOnce((data) => deleteEntry(data, entry.id)))) return;
     const restoreDraft = form.removeDraft();
-    const undoDeletion = () => {
+    showUndo(t('journal.editor.deleted'), () => {
       restoreDraft();
-      void save((data, context) => restoreEntry(data, entry, context));
-    };
-    closeEditor({
-      message: t('journal.editor.deleted'),
-      action: { label: t('common.undo'), onPress: undoDeletion },
+      return saveSilently((data, context) => restoreEntry(data, entry, context));
     });
+    closeEditor();
   }
 
   function discardDraft() {
     if (!navigation.isFocused()) return;
     const restoreDraft = form.removeDraft();
-    closeEditor({
+    showToast({
       message: t('journal.editor.discarded'),
       action: { label: t('common.undo'), onPress: restoreDraft },
     });
+    closeEditor();
   }
 
   return { submitEntry, removeEntry, discardDraft };

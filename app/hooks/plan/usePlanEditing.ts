@@ -5,17 +5,19 @@ import { createStepForPoint, type StepSlot } from '../../domain/trips/pointChoic
 import type { PointOfInterest } from '../../types/catalog';
 import type { Trip, TripStep } from '../../types/userData';
 import { useUpdateTrip } from '../trips/useUpdateTrip';
+import { useShowUndo } from '../useShowUndo';
 
 export function usePlanEditing(trip: Trip) {
   const { t } = useTranslation();
-  const { saveTripFields } = useUpdateTrip(trip.id);
+  const { saveTripFields, saveTripFieldsSilently } = useUpdateTrip(trip.id);
   const showToast = useShowToast();
+  const showUndo = useShowUndo();
 
   function offerUndo(message: string, previousStep: TripStep) {
     const previousIndex = trip.steps.indexOf(previousStep);
-    const restoreStep = () =>
-      saveTripFields((latestTrip) => upsertStep(latestTrip, previousStep, previousIndex));
-    showToast({ message, action: { label: t('common.undo'), onPress: restoreStep } });
+    showUndo(message, () =>
+      saveTripFieldsSilently((latestTrip) => upsertStep(latestTrip, previousStep, previousIndex)),
+    );
   }
 
   function saveMove(step: TripStep, direction: MoveDirection) {

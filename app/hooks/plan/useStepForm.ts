@@ -4,7 +4,7 @@ import { upsertStep } from '../../domain/trips/planSteps';
 import {
   createStepFromForm,
   isStepFormValid,
-  stepFormSchema,
+  stepDraftSchema,
   type StepForm,
 } from '../../domain/trips/stepForm';
 import type { Trip, TripStep } from '../../types/userData';
@@ -23,16 +23,17 @@ export function useStepForm(trip: Trip, day: number, step?: TripStep) {
   const original = step && { step, ...getStepText(step) };
   const draftId = step ? `trip-step:${trip.id}:${step.id}` : `trip-new-step:${trip.id}:${day}`;
   const {
-    value: form,
+    value: editedFields,
     setValue,
     discardDraft,
-  } = useDraft<StepForm>(draftId, stepFormSchema, {
-    stepId: step?.id ?? newStepId,
+  } = useDraft(draftId, stepDraftSchema, { stepId: step?.id ?? newStepId });
+  const form: StepForm = {
     heading: original?.heading ?? '',
     description: original?.description ?? '',
     day,
     timeOfDay: step?.timeOfDay ?? 'afternoon',
-  });
+    ...editedFields,
+  };
 
   async function saveStep() {
     const isSaved = await saveTripFieldsSilently((latestTrip) =>
@@ -51,7 +52,7 @@ export function useStepForm(trip: Trip, day: number, step?: TripStep) {
   return {
     form,
     isHeadingMissing: isRejected && form.heading.trim() === '',
-    changeForm: (fields: Partial<StepForm>) => setValue({ ...form, ...fields }),
+    changeForm: (fields: Partial<StepForm>) => setValue({ ...editedFields, ...fields }),
     submitForm,
     discardDraft,
   };

@@ -18,7 +18,8 @@ import { getTripRecords } from '../../domain/trips/tripRecords';
 import type { ChecklistItem } from '../../types/userData';
 import { useCatalogText } from '../useCatalogText';
 import { useOptimisticSave } from '../useOptimisticSave';
-import { useSave } from '../useSave';
+import { useSave, useSilentSave } from '../useSave';
+import { useShowUndo } from '../useShowUndo';
 
 const REGROUP_DELAY_MS = 900;
 
@@ -78,15 +79,14 @@ export function useDeleteItem(): (item: ChecklistItem) => Promise<void> {
   const { t } = useTranslation();
   const repository = useRepository();
   const save = useSave();
-  const showToast = useShowToast();
+  const saveSilently = useSilentSave();
+  const showUndo = useShowUndo();
   const getLabel = useItemLabel();
   return async (item) => {
     const index = repository.getSnapshot().data.checklist.findIndex(({ id }) => id === item.id);
     if (index === -1 || !(await save((data) => deleteItem(data, item.id)))) return;
-    const undoDeletion = () => void save((data, context) => restoreItem(data, item, index, context));
-    showToast({
-      message: t('preparation.deleted', { name: getLabel(item) }),
-      action: { label: t('common.undo'), onPress: undoDeletion },
-    });
+    showUndo(t('preparation.deleted', { name: getLabel(item) }), () =>
+      saveSilently((data, context) => restoreItem(data, item, index, context)),
+    );
   };
 }

@@ -5,12 +5,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { normalizeCurrency } from '../../domain/amount';
-import {
-  addExpense,
-  createEmptyCategory,
-  getUnusedSuggestionIds,
-  type CategoryFields,
-} from '../../domain/preparation/budget';
+import { addExpense, createEmptyCategory, type CategoryFields } from '../../domain/preparation/budget';
 import { validateExpense } from '../../domain/preparation/forms';
 import { fitsLength } from '../../domain/text';
 import { MAX_LENGTHS } from '../../types/userData';
@@ -36,7 +31,7 @@ export function useExpenseForm(tripId: string) {
   const showToast = useShowToast();
   const getCategoryName = useCategoryName();
   const { getMoneyText, getAmountErrorText } = useAmountText();
-  const { categories, defaultCurrency } = useBudget(tripId);
+  const { categories, defaultCurrency, suggestionIds } = useBudget(tripId);
   const [newCategoryId] = useState(createId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { value, setValue, discardDraft } = useDraft(`expense:${tripId}`, draftSchema, {
@@ -49,7 +44,7 @@ export function useExpenseForm(tripId: string) {
   const currency = normalizeCurrency(value.currency);
   const options = [
     ...categories.map((category) => ({ key: category.id, category, isNew: false })),
-    ...getUnusedSuggestionIds(categories).map((nameId) => ({
+    ...suggestionIds.map((nameId) => ({
       key: nameId,
       category: createEmptyCategory({ id: value.newCategoryId, tripId, nameId, currency }),
       isNew: true,

@@ -1,11 +1,16 @@
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useRepository, useRepositorySnapshot } from '../../contexts/UserDataContext';
 import { getBackupFileName, MAX_BACKUP_MEGABYTES, serializeBackup } from '../../domain/backup/backupFile';
+import { ENTRY_DRAFT_ID_PREFIX } from '../../domain/journal/drafts';
 import { COLLECTION_NAMES } from '../../types/userData';
 import { useExclusiveTask } from './useExclusiveTask';
 import { useSilentSave } from '../useSave';
+
+/** The drafts that can hold long text: journal entries, trip notes and memory notes. */
+const DRAFT_ID_PREFIXES = [ENTRY_DRAFT_ID_PREFIX, 'trip-notes:', 'trip-memoryNote:'];
 
 export function useExportBackup() {
   const { t } = useTranslation();
@@ -16,6 +21,10 @@ export function useExportBackup() {
   const { isRunning, runTask } = useExclusiveTask();
   const documentFaults = useRepositorySnapshot((snapshot) => snapshot.documentFaults);
   const incompleteCollectionNames = COLLECTION_NAMES.filter((name) => documentFaults[name]);
+
+  const hasDrafts = useSyncExternalStore(repository.drafts.subscribe, () =>
+    DRAFT_ID_PREFIXES.some((prefix) => repository.drafts.list(prefix).length > 0),
+  );
 
   const showError = (message: string) => showToast({ message, isError: true });
 
@@ -48,6 +57,7 @@ export function useExportBackup() {
 
   return {
     isExporting: isRunning,
+    hasDrafts,
     /** The unreadable and damaged collections, which a backup made now would lack in whole or in part. */
     incompleteCollectionNames,
     exportBackup: () => runTask(() => shareBackup().catch(() => showError(t('settings.export.failed')))),

@@ -43,7 +43,9 @@ export function useRestoreBackup() {
     if (manifestFault || Object.values(documentFaults).includes('unreadable')) {
       return showToast({ message: t('settings.restore.unavailable'), isError: true });
     }
-    setPickedBackup(await readPickedBackup().catch(() => ({ fault: 'unreadable' as const })));
+    const result = await readPickedBackup().catch(() => ({ fault: 'unreadable' as const }));
+    // A cancelled picker leaves an open dialog as it is: iOS cannot close a modal that is presenting the picker.
+    if (result) setPickedBackup(result);
   }
 
   async function restoreBackup(backup: Backup): Promise<boolean> {

@@ -29,7 +29,10 @@ export function useSaveScenario(scenario: Scenario, variantKind?: VariantKind) {
     if (await save((data, context) => saveTrip(data, scenario, plan, context))) {
       showToast({
         message: t('scenario.savedMessage'),
-        action: { label: t('scenario.viewBoard'), onPress: () => navigation.navigate('Board') },
+        action: {
+          label: t('scenario.viewBoard'),
+          onPress: () => navigation.navigate('Board', { tab: 'trips' }, { pop: true }),
+        },
       });
     }
   }

@@ -36,11 +36,11 @@ export class DraftStore {
     return [...this.drafts].filter(([draftId]) => draftId.startsWith(idPrefix)).map(([, text]) => text);
   }
 
-  /** Calls `listener` after each `set` and `remove`. Returns the function that unsubscribes it. */
-  subscribe(listener: () => void): () => void {
+  /** Calls `listener` after each change. Returns the function that unsubscribes it. */
+  readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
-  }
+  };
 
   set(draftId: string, text: string): void {
     this.drafts.set(draftId, text);
@@ -63,6 +63,7 @@ export class DraftStore {
 
   clearMemory(): void {
     this.drafts.clear();
+    this.listeners.forEach((listener) => listener());
   }
 
   /** Keystrokes that arrive while a write is queued share that write. */

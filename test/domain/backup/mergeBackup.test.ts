@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { mergeBackup, summarizeRestore } from '../../../app/domain/backup/mergeBackup';
+import { deleteTrip } from '../../../app/domain/trips/deleteTrip';
 import {
   createBudgetCategory,
   createChecklistItem,
@@ -159,5 +160,23 @@ describe('summarizeRestore', () => {
       recordCount: 2,
       restoredCount: 1,
     });
+  });
+});
+
+describe('an entry whose trip was deleted', () => {
+  const entry = createJournalEntry({ tripId: 'trip-1', body: 'Old' });
+  const data = createUserData({ trips: [createTrip()], journal: [entry] });
+  const dataAfterDeletion = { ...data, ...deleteTrip(data, 'trip-1') };
+  const exportedAt = '2027-06-01T00:00:00.000Z';
+
+  it('is linked again when the trip is restored', () => {
+    expect(mergeBackup(dataAfterDeletion, { exportedAt, data }).journal).toEqual([entry]);
+  });
+
+  it('does not replace text that was edited on another phone', () => {
+    const editedEntry = { ...entry, body: 'New', updatedAt: '2027-05-02T00:00:00.000Z' };
+    expect(
+      mergeBackup({ ...data, journal: [editedEntry] }, { exportedAt, data: dataAfterDeletion }).journal,
+    ).toEqual([editedEntry]);
   });
 });

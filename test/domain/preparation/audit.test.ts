@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { auditTrip, getChecklistProgress } from '../../../app/domain/preparation/audit';
+import { getReadiness } from '../../../app/domain/trips/readiness';
 import {
   createBudgetCategory,
   createChecklist,
@@ -69,4 +71,24 @@ describe('getChecklistProgress', () => {
   it('stays below 100 percent while an item is unchecked', () => {
     expect(getChecklistProgress(createChecklist('packing', 299, 300), 'packing').percent).toBe(99);
   });
+});
+
+it('shows parts that total the readiness score', () => {
+  const countsArbitrary = fc
+    .integer({ min: 1, max: 25 })
+    .chain((itemCount) => fc.tuple(fc.integer({ min: 0, max: itemCount }), fc.constant(itemCount)));
+  fc.assert(
+    fc.property(countsArbitrary, countsArbitrary, (packingCounts, documentCounts) => {
+      const data = {
+        budget: [],
+        checklist: [
+          ...createChecklist('packing', ...packingCounts),
+          ...createChecklist('documents', ...documentCounts),
+        ],
+      };
+      const { packing, documents } = auditTrip(createTrip(), data).points;
+      expect(packing + documents).toBe(getReadiness(createTrip(), data));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

@@ -128,6 +128,7 @@ describe('replacePlan', () => {
       trip.id,
       BOHINJ,
       variantKind,
+      (item) => item.label ?? item.labelId,
       createContext(),
     );
 

@@ -70,7 +70,7 @@ describe('duplicateTrip', () => {
 
 describe('deleteTrip', () => {
   const data = { ...DATA, ...duplicateTrip(DATA, 'trip-1', COPY, createContext()) };
-  const change = deleteTrip(data, 'trip-1', createContext());
+  const change = deleteTrip(data, 'trip-1');
 
   it('removes the checklists and budget of that trip only', () => {
     expect([...change.checklist, ...change.budget].map((record) => record.tripId)).toEqual([

@@ -33,6 +33,7 @@ const CUSTOM_STEP = {
   note: null,
   checked: false,
 };
+const getLabel = (item) => item.label ?? item.labelId;
 const DELETED_ITEM = createChecklistItem();
 const DELETED_ENTRY = createJournalEntry({ tripId: 'trip-1' });
 const BACKUP = {
@@ -86,13 +87,13 @@ export const USER_OPERATIONS = {
   duplicateTrip: createTripOperation((data, trip, context) =>
     duplicateTrip(data, trip.id, { id: context.createId(), title: 'Copy' }, context),
   ),
-  deleteTrip: createTripOperation((data, trip, context) => deleteTrip(data, trip.id, context)),
+  deleteTrip: createTripOperation((data, trip) => deleteTrip(data, trip.id)),
   renameTrip: createTripFieldsOperation(() => ({ title: '湖 🏔️' })),
   changeStatus: createTripFieldsOperation((_, choose) => ({ status: choose(TRIP_STATUSES) })),
   setStartDate: createTripFieldsOperation((_, choose) => ({ startDate: choose(['2027-10-30', null]) })),
   saveNotes: createTripFieldsOperation(() => ({ notes: 'Notes', memoryNote: 'Memory' })),
   changeVariant: createTripOperation((data, trip, context) =>
-    replacePlan(data, trip.id, getScenario(trip.scenarioId), 'weekend', context),
+    replacePlan(data, trip.id, getScenario(trip.scenarioId), 'weekend', getLabel, context),
   ),
 
   saveStep: createTripFieldsOperation((trip) =>
@@ -121,7 +122,7 @@ export const USER_OPERATIONS = {
       data,
       { tripId: trip.id, list: 'packing' },
       checklist.parseItemLines('- Hat\n- Map'),
-      (item) => item.label ?? item.labelId,
+      getLabel,
       context,
     ),
   ),
