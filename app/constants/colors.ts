@@ -24,8 +24,10 @@ export const LIGHT_COLORS = {
   card: 'rgba(255, 255, 255, 0.86)',
   border: 'rgba(255, 255, 255, 0.85)',
   solid: '#FFFFFF',
-  /** The ground of a bottom sheet, and of a screen while its artwork loads. */
+  /** The background of a screen while its artwork loads. */
   ground: '#F3F2F9',
+  dialog: '#FFFFFF',
+  sheet: '#F3F2F9',
   segment: '#FFFFFF',
 };
 
@@ -56,6 +58,8 @@ export const DARK_COLORS: ThemeColors = {
   border: 'rgba(255, 255, 255, 0.12)',
   solid: '#12162E',
   ground: '#0E132E',
+  dialog: '#1E2346',
+  sheet: '#191E3E',
   segment: '#454B74',
 };
 
@@ -96,7 +100,7 @@ export const ARCHETYPE_COLORS: Record<ArchetypeId, { light: string; dark: string
 export const OVERLAY_COLORS = {
   scrim: '#0C0E20',
   pill: 'rgba(12, 12, 28, 0.68)',
-  backdrop: 'rgba(8, 10, 28, 0.55)',
+  backdrop: 'rgba(6, 8, 22, 0.62)',
   highlight: 'rgba(255, 255, 255, 0.18)',
   heart: '#FF7FAA',
   nightSky: '#0A1030',

@@ -46,14 +46,19 @@ const TEXT_PRESETS = {
 export type TextPreset = keyof typeof TEXT_PRESETS;
 
 const CJK_LINE_HEIGHT_RATIO = 1.4;
+/** Full-width glyphs look larger than Latin ones of the same size, which shows in titles. */
+const CJK_TITLE_SCALE = 0.88;
+const MIN_TITLE_FONT_SIZE = 21;
 
 /** The bundled fonts have no Japanese or Chinese glyphs, so those languages use the system font. */
 export function getTextStyle(preset: TextPreset, language: Language): TextStyle {
   const style = TEXT_PRESETS[preset];
   if (language !== 'ja' && language !== 'zh') return style;
+  const fontSize =
+    style.fontSize >= MIN_TITLE_FONT_SIZE ? Math.round(style.fontSize * CJK_TITLE_SCALE) : style.fontSize;
   return {
-    fontSize: style.fontSize,
+    fontSize,
     fontWeight: FONT_WEIGHTS[style.fontFamily],
-    lineHeight: Math.max(style.lineHeight, Math.round(style.fontSize * CJK_LINE_HEIGHT_RATIO)),
+    lineHeight: Math.max(style.lineHeight, Math.round(fontSize * CJK_LINE_HEIGHT_RATIO)),
   };
 }

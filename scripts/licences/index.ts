@@ -32,6 +32,7 @@ const DATA_CREDITS = [
   { name: 'Wikipedia contributors', licence: 'CC BY-SA', use: 'places' },
   { name: 'Wikivoyage contributors', licence: 'CC BY-SA', use: 'sights' },
   { name: 'GeoNames', licence: 'CC BY 4.0', use: 'settlements' },
+  { name: 'Unicode CLDR', licence: 'Unicode-3.0', use: 'countries' },
   { name: 'CHELSA', use: 'climate' },
   { name: 'Android emergency-number database', licence: 'Apache-2.0', use: 'emergencyNumbers' },
 ];

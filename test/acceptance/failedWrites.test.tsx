@@ -19,7 +19,7 @@ describe.each([
   ['step', ['Edit plan', 'Swim', 'Edit'], 'What’s the plan?', 'Save'],
   ['checklist item', [/^0 of 1 packed/, 'Edit Socks'], 'Name', 'Save'],
   ['budget category', [/€0 of €100/, 'Hotel'], 'Name', 'Save'],
-  ['currency', [/€0 of €100/, 'Change currency: EUR'], 'Currency', 'Save'],
+  ['currency', [/€0 of €100/, 'Currency'], 'Currency', 'Save'],
   ['notes', [], 'Notes', 'Save notes'],
 ])('a failed write from the %s form', (_, controlNames, fieldLabel, saveLabel) => {
   async function submitWithFailedWrite() {

@@ -108,7 +108,7 @@ describe('budget totals', () => {
 
   it('follow a change of currency', async () => {
     await openBudget();
-    await press('Change currency: EUR');
+    await press('Currency');
     await typeText('Currency', 'gbp');
     await press('Save');
     expect(screen.getByRole('img', { name: '£80 left' })).toBeOnTheScreen();

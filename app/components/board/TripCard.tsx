@@ -35,7 +35,7 @@ export function TripCard({ trip }: { trip: Trip }) {
     >
       <Thumbnail source={getScenarioArtwork(trip.scenarioId)} size={76} />
       <Column isFlexible gap={2}>
-        <AppText preset="strong" numberOfLines={2}>
+        <AppText preset="strong" numberOfLines={3}>
           {getTripTitle(trip)}
         </AppText>
         <AppText

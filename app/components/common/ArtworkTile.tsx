@@ -3,14 +3,14 @@ import { RADII } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Artwork, ScrimContent } from './Artwork';
+import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
-import { Row } from './Stack';
 
 interface ArtworkTileProps {
   source: number;
   label: string;
-  /** A count at the trailing edge. */
+  /** A count in the top corner. */
   detail?: string;
   /** Makes the tile one option of a group. */
   isSelected?: boolean;
@@ -31,17 +31,15 @@ export function ArtworkTile({ source, label, detail, isSelected, onPress, style 
     >
       <Artwork source={source} />
       <ScrimContent>
-        <Row>
-          <AppText preset="strong" color="onImage" maxFontSizeMultiplier={1.6} style={styles.label}>
-            {label}
-          </AppText>
-          {detail !== undefined && (
-            <AppText preset="label" color="onImage">
-              {detail}
-            </AppText>
-          )}
-        </Row>
+        <AppText preset="strong" color="onImage" maxFontSizeMultiplier={1.6}>
+          {label}
+        </AppText>
       </ScrimContent>
+      {detail !== undefined && (
+        <View style={styles.detail}>
+          <Badge tone="onImage" label={detail} />
+        </View>
+      )}
       {isSelected && (
         <View style={[styles.selection, { borderColor: colors.progressFill }]}>
           <View style={[styles.innerRing, { borderColor: colors.onImage }]} />
@@ -58,7 +56,7 @@ export function ArtworkTile({ source, label, detail, isSelected, onPress, style 
 
 const styles = StyleSheet.create({
   tile: { minHeight: 126, justifyContent: 'flex-end', borderRadius: RADII.card, overflow: 'hidden' },
-  label: { flex: 1 },
+  detail: { position: 'absolute', top: 10, right: 10 },
   selection: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: RADII.card },
   innerRing: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADII.card - 3 },
   checkmark: {

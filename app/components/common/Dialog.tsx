@@ -68,7 +68,7 @@ export function Dialog({
           <View
             collapsable={false}
             onAccessibilityEscape={onClose}
-            style={[styles.dialog, { backgroundColor: colors.solid, borderColor: colors.border }]}
+            style={[styles.dialog, { backgroundColor: colors.dialog, borderColor: colors.border }]}
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {icon && <IconTile icon={icon} size={48} />}

@@ -34,6 +34,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
+              segments.length === 2 && { flexBasis: 0 },
               isSelected && { backgroundColor: colors.segment, boxShadow: SHADOWS.card },
             ]}
           >
@@ -57,7 +58,10 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 2, borderRadius: RADII.button },
   segment: {
-    flex: 1,
+    // Of three segments, one with a long label takes width from the others instead of breaking.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '26%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -111,7 +111,7 @@ function SheetHandle() {
 
 function SheetBackground() {
   const { colors } = useTheme();
-  return <View style={[styles.background, { backgroundColor: colors.ground, borderColor: colors.border }]} />;
+  return <View style={[styles.background, { backgroundColor: colors.sheet, borderColor: colors.border }]} />;
 }
 
 const styles = StyleSheet.create({

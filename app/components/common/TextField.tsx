@@ -72,7 +72,7 @@ export function TextField({
           styles.box,
           {
             backgroundColor: colors.card,
-            borderColor: errorMessage || isFocused ? colors.progressFill : colors.track,
+            borderColor: errorMessage || isFocused ? colors.progressFill : applyOpacity(colors.outline, 0.4),
           },
         ]}
       >

@@ -45,7 +45,7 @@ export function ThumbnailCard({
             {overline}
           </AppText>
         )}
-        <AppText preset="strong" numberOfLines={2}>
+        <AppText preset="strong" numberOfLines={3}>
           {title}
         </AppText>
         {subtitle && (

@@ -63,6 +63,6 @@ export function BudgetRow({ category, index, onPress }: BudgetRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.stack, paddingVertical: SPACING.stack },
-  labels: { justifyContent: 'space-between', columnGap: SPACING.sm },
+  labels: { columnGap: SPACING.sm, justifyContent: 'space-between' },
   text: { maxWidth: '100%' },
 });

@@ -39,7 +39,7 @@ export function CurrencySummary({ total, tripCategories, onChangeCurrency }: Cur
           </Column>
         ))}
         <PressableScale
-          aria-label={t('preparation.budget.changeCurrencyLabel', { currency })}
+          accessibilityHint={t('preparation.budget.changeCurrency')}
           onPress={onChangeCurrency}
           style={styles.line}
         >

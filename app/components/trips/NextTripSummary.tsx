@@ -60,7 +60,7 @@ export function NextTripSummary({ trip, timing }: NextTripSummaryProps) {
         <AppText preset="overline" color="accent">
           {getTimingText()}
         </AppText>
-        <AppText preset="section" numberOfLines={2}>
+        <AppText preset="section" numberOfLines={3}>
           {getTripTitle(trip)}
         </AppText>
         <AppText preset="caption" color="muted">

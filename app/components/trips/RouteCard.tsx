@@ -36,7 +36,7 @@ export function RouteCard({ trip }: { trip: Trip }) {
         >
           <Thumbnail source={getScenarioArtwork(trip.scenarioId)} size={80} />
           <Column isFlexible gap={3}>
-            <AppText preset="strong" numberOfLines={2}>
+            <AppText preset="strong" numberOfLines={3}>
               {title}
             </AppText>
             <AppText preset="caption" color="muted">

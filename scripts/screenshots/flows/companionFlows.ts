@@ -6,7 +6,7 @@ async function chooseCountry({ t, tap, fill }: FlowContext, countryName: string)
 }
 
 async function changeCountry(context: FlowContext, countryName: string) {
-  await context.tap(context.t('companion.change'));
+  await context.tap(new RegExp(`^${context.t('companion.countries.selected')}\\s`, 'iu'));
   await chooseCountry(context, countryName);
 }
 
@@ -104,7 +104,7 @@ export const COMPANION_FLOWS: Flow[] = [
       await tap(t('guides.microChallenges.sitByWaterInSilence'));
       await tap(t('guides.microChallenges.compareWaterColours'));
       await capture('companion-challenges');
-      await tap(t('companion.change'));
+      await tap('Bohinj with Ana');
       await capture('companion-trip-options');
       await tap(t('common.back'));
       await tap(t('companion.trips.open'));

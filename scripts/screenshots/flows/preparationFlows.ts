@@ -16,8 +16,11 @@ function openUnpreparedTrip(context: FlowContext) {
 }
 
 /** A tile's name starts with its title. The next best action may contain the same word. */
-function openTile({ tap }: FlowContext, title: string) {
-  return tap(new RegExp(`^${title}`));
+function openTile({ page }: FlowContext, title: string) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${title}\\s`) })
+    .first()
+    .click();
 }
 
 export const PREPARATION_FLOWS: Flow[] = [
@@ -79,7 +82,7 @@ export const PREPARATION_FLOWS: Flow[] = [
       await tap(t('common.save'));
       await capture('budget-category-error');
       await tap(t('common.cancel'));
-      await tap(t('preparation.budget.changeCurrencyLabel', { currency: 'EUR' }));
+      await tap(new RegExp(`^${t('preparation.budget.currency')}.*EUR`));
       await capture('budget-currency');
       await tap(t('common.cancel'));
       await tap(t('preparation.budget.addCategory'));

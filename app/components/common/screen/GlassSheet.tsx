@@ -24,21 +24,22 @@ export function GlassSheet({ sceneId, restOffset, scrollOffset }: GlassSheetProp
   const topColor = applyOpacity(isDark ? colors.ground : colors.solid, 0.86);
   const bottomColor = applyOpacity(isDark ? colors.ground : BACKGROUNDS[sceneId].tintColor, 0.95);
   return (
-    <Animated.View style={[styles.sheet, positionStyle]}>
-      <GlassBlur />
-      <LinearGradient colors={[topColor, bottomColor]} style={{ height: FADE_HEIGHT }} />
-      <View style={{ flex: 1, backgroundColor: bottomColor }} />
-    </Animated.View>
+    <View style={styles.clip}>
+      <Animated.View style={[styles.sheet, positionStyle]}>
+        <GlassBlur />
+        <LinearGradient colors={[topColor, bottomColor]} style={{ height: FADE_HEIGHT }} />
+        <View style={{ flex: 1, backgroundColor: bottomColor }} />
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   sheet: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',
-    pointerEvents: 'none',
   },
 });

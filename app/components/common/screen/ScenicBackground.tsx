@@ -56,7 +56,7 @@ export function ScenicBackground({
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.ground }]}>
-      <BlurTargetView ref={blurTarget} style={StyleSheet.absoluteFill}>
+      <BlurTargetView ref={blurTarget} style={styles.picture}>
         {artwork === undefined ? (
           <Artwork
             source={isDark ? scene.night : scene.day}
@@ -81,6 +81,7 @@ export function ScenicBackground({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
+  screen: { flex: 1 },
+  picture: { position: 'absolute', inset: 0, overflow: 'hidden' },
   wash: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

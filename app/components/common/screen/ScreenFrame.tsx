@@ -60,7 +60,10 @@ export function ScreenFrame({
   const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
   const [heroHeight, setHeroHeight] = useState(0);
   const scrollOffset = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    // A covered screen can lose its size and then report an offset of 0.
+    if (layoutMeasurement.height > 0) scrollOffset.set(contentOffset.y);
+  });
 
   const hasHero = hero !== undefined;
   const shortWindowScale = windowHeight < SHORT_WINDOW_HEIGHT && !hasHero ? 0.7 : 1;

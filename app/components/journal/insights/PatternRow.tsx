@@ -53,7 +53,6 @@ export function PatternRow({
   }
   return (
     <PressableScale
-      aria-label={t('journal.insights.countLabel', { label: name, count: entryCount })}
       accessibilityHint={t('journal.insights.ideasSubtitle')}
       onPress={onPress}
       style={styles.row}
