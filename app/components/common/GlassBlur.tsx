@@ -1,13 +1,16 @@
 import { BlurView } from 'expo-blur';
 import { createContext, useContext, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 
 /** Android blurs only a view that it is pointed at. ScenicBackground provides that view. */
 export const BlurTargetContext = createContext<RefObject<View | null> | undefined>(undefined);
 
-/** Fills its parent with the blurred artwork, or with an opaque ground under Reduce Transparency. */
-export function GlassBlur() {
+/**
+ * Fills its parent with the blurred artwork, or with an opaque ground under Reduce Transparency. A blur
+ * needs its own corner radii in `style`.
+ */
+export function GlassBlur({ style }: { style: ViewStyle }) {
   const { colors, isDark, isTransparencyReduced } = useTheme();
   const blurTarget = useContext(BlurTargetContext);
   if (isTransparencyReduced)
@@ -18,7 +21,7 @@ export function GlassBlur() {
       tint={isDark ? 'systemUltraThinMaterialDark' : 'systemUltraThinMaterialLight'}
       blurTarget={blurTarget}
       blurMethod="dimezisBlurViewSdk31Plus"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, style]}
     />
   );
 }

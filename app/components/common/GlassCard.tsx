@@ -8,7 +8,7 @@ export function GlassCard({ style, children, ...viewProps }: ViewProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.card, { borderColor: colors.border }, style]} {...viewProps}>
-      <GlassBlur />
+      <GlassBlur style={styles.blur} />
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.glass }]} />
       {children}
     </View>
@@ -16,6 +16,7 @@ export function GlassCard({ style, children, ...viewProps }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
+  blur: { borderRadius: RADII.card, overflow: 'hidden' },
   card: {
     borderWidth: 1,
     borderRadius: RADII.card,

@@ -23,7 +23,7 @@ export function Row({
       // The renderer would otherwise flatten a view that only lays out, and drop its role and label.
       collapsable={viewProps.role === undefined}
       style={[
-        { flexDirection: 'row', alignItems: 'center', gap },
+        { flexDirection: 'row', alignItems: 'center', rowGap: gap, columnGap: gap },
         isFlexible && { flex: 1 },
         isWrapping && { flexWrap: 'wrap' },
         style,

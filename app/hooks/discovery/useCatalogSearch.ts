@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAllScenarios } from '../../catalog/scenarios';
 import { useLanguage } from '../../contexts/LanguageContext';
@@ -21,7 +21,11 @@ export function useCatalogSearch(query: string): Scenario[] {
   const home = useHomeCity();
   const { month } = useLocalCalendar();
 
+  // Building the index takes several frames, so the screen's first render goes without it.
+  const isIndexNeeded = useDeferredValue(true, false);
+
   const index = useMemo(() => {
+    if (!isIndexNeeded) return [];
     const loadNames = (nameLanguage: Language): CatalogNames => ({
       countries: i18n.getResource(nameLanguage, 'translation', 'countries') ?? {},
       regions: i18n.getResource(nameLanguage, 'translation', 'regions') ?? {},
@@ -34,7 +38,7 @@ export function useCatalogSearch(query: string): Scenario[] {
       rankScenarios(getAllScenarios(), { profile, month, home }),
       languages.map(loadNames),
     );
-  }, [i18n, language, loadLocale, profile, month, home]);
+  }, [isIndexNeeded, i18n, language, loadLocale, profile, month, home]);
 
   return query.trim() === '' ? [] : queryIndex(index, query);
 }

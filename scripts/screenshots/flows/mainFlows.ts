@@ -41,6 +41,7 @@ export const MAIN_FLOWS: Flow[] = [
       await capture('board-favorites');
       await tap(/\d+\s?%|%\d+/);
       await tap(t('catalog.variants.sevenDay'));
+      await scroll(190);
       await capture('scenario-week');
       await tap(t('catalog.variants.oneDay'));
       await scroll(700);

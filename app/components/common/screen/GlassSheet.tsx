@@ -25,8 +25,8 @@ export function GlassSheet({ sceneId, restOffset, scrollOffset }: GlassSheetProp
   const bottomColor = applyOpacity(isDark ? colors.ground : BACKGROUNDS[sceneId].tintColor, 0.95);
   return (
     <View style={styles.clip}>
-      <Animated.View style={[styles.sheet, positionStyle]}>
-        <GlassBlur />
+      <Animated.View style={[styles.sheet, styles.corners, positionStyle]}>
+        <GlassBlur style={styles.corners} />
         <LinearGradient colors={[topColor, bottomColor]} style={{ height: FADE_HEIGHT }} />
         <View style={{ flex: 1, backgroundColor: bottomColor }} />
       </Animated.View>
@@ -36,8 +36,8 @@ export function GlassSheet({ sceneId, restOffset, scrollOffset }: GlassSheetProp
 
 const styles = StyleSheet.create({
   clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  sheet: {
-    flex: 1,
+  sheet: { flex: 1 },
+  corners: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',

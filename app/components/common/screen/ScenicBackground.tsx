@@ -28,6 +28,8 @@ interface ScenicBackgroundProps extends PropsWithChildren {
 const SCENE_ASPECT_RATIO = 2340 / 1080;
 /** A sheet that rests higher than this covers the subject, which would otherwise sit behind the header. */
 const MIN_SUBJECT_BOTTOM = 250;
+/** On a wide window the subject is taller than the space above the sheet. This keeps its top in view. */
+const MAX_CROP_FRACTION = 0.26;
 const WASH_OPACITY = 0.64;
 /** The header's padding under its text, where the wash may already fade. */
 const HEADER_PADDING = 6;
@@ -49,7 +51,8 @@ export function ScenicBackground({
 
   const scene = BACKGROUNDS[sceneId];
   const sceneHeight = Math.max(width * SCENE_ASPECT_RATIO, height);
-  const sceneTop = Math.min(0, Math.max(contentTop, MIN_SUBJECT_BOTTOM) - sceneHeight * scene.subjectBottom);
+  const subjectOverflow = sceneHeight * scene.subjectBottom - Math.max(contentTop, MIN_SUBJECT_BOTTOM);
+  const sceneTop = -Math.max(0, Math.min(subjectOverflow, sceneHeight * MAX_CROP_FRACTION));
   const washColor = isDark ? OVERLAY_COLORS.nightSky : scene.skyColor;
   const washHeight = insets.top + headerHeight - HEADER_PADDING + WASH_FADE_HEIGHT;
   const getWashColor = (fraction: number) => applyOpacity(washColor, WASH_OPACITY * fraction);

@@ -40,7 +40,6 @@ interface ScrollLayout {
 
 /** Fractions of the window's height. */
 const PICTURE_HEIGHT_FRACTIONS = { small: 0.02, regular: 0.19, large: 0.315 };
-const MAX_REFERENCE_HEIGHT = 1000;
 const SHORT_WINDOW_HEIGHT = 700;
 
 /** Owns a screen's artwork, insets, header, sheet and footer. Screen and ListScreen add the scrolling view. */
@@ -67,9 +66,7 @@ export function ScreenFrame({
 
   const hasHero = hero !== undefined;
   const shortWindowScale = windowHeight < SHORT_WINDOW_HEIGHT && !hasHero ? 0.7 : 1;
-  const restOffset = Math.round(
-    Math.min(windowHeight, MAX_REFERENCE_HEIGHT) * PICTURE_HEIGHT_FRACTIONS[pictureSize] * shortWindowScale,
-  );
+  const restOffset = Math.round(windowHeight * PICTURE_HEIGHT_FRACTIONS[pictureSize] * shortWindowScale);
   const contentTop = insets.top + headerHeight + restOffset;
 
   const titleStyle = useAnimatedStyle(() => ({
