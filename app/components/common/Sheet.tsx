@@ -17,6 +17,7 @@ import { OVERLAY_COLORS } from '../../constants/colors';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useShowToast } from '../../contexts/ToastContext';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import { useRegisterOpenSheet } from './SheetHost';
@@ -38,6 +39,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors, isMotionReduced } = useTheme();
   const { appearance } = useServices();
+  const showToast = useShowToast();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const titleRef = useRef<View>(null);
@@ -47,7 +49,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     if (snapIndex >= 0 && titleRef.current) appearance.focusScreenReader(titleRef.current);
   }
 
-  useEffect(() => Keyboard.dismiss(), []);
+  // The keyboard and an earlier toast would both cover the options.
+  useEffect(() => {
+    Keyboard.dismiss();
+    showToast(null);
+  }, [showToast]);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

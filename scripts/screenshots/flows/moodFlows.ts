@@ -3,6 +3,9 @@ import { ARCHETYPE_IDS, type ArchetypeId } from '../../../app/types/catalog';
 import type { QuizOption, QuizQuestion } from '../../../app/types/quiz';
 import type { Flow } from '../flow';
 
+/** Particles fade in one after another. */
+const PARTICLE_DELAY_MS = 6000;
+
 /** Returns the option that favors `archetypeId` most over the other archetypes. */
 function findBestOption({ options }: QuizQuestion, archetypeId: ArchetypeId): QuizOption {
   const getLead = ({ weights }: QuizOption) =>
@@ -23,6 +26,16 @@ export const MOOD_FLOWS: Flow[] = [
         await capture(`moods-${archetypeId}-matches`);
         await tap(t('results.retake'));
       }
+    },
+  },
+  {
+    name: 'moods-particles',
+    async run({ page, t, tap, capture }) {
+      await tap(t('home.makeItYours'));
+      await tap(t('settings.particles.title'));
+      await tap(t('common.back'));
+      await page.waitForTimeout(PARTICLE_DELAY_MS);
+      await capture('moods-particles');
     },
   },
   {
