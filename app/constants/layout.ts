@@ -4,6 +4,7 @@ export const RADII = { tile: 12, button: 16, card: 24, sheet: 28, round: 999 } a
 
 export const TOUCH_TARGET_SIZE = 44;
 export const BUTTON_HEIGHT = 54;
+export const HEADER_HEIGHT = 70;
 
 /** Content is centered at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;

@@ -14,7 +14,7 @@ function sumValues(values: ArchetypeValues): number {
 }
 
 /** Returns the archetype ids by descending value. Equal values keep the order of `ARCHETYPE_IDS`. */
-export function sortArchetypeIds(values: ArchetypeValues): ArchetypeId[] {
+function sortArchetypeIds(values: ArchetypeValues): ArchetypeId[] {
   return [...ARCHETYPE_IDS].sort(
     (first, second) =>
       values[second] - values[first] || ARCHETYPE_IDS.indexOf(first) - ARCHETYPE_IDS.indexOf(second),

@@ -87,9 +87,9 @@ export const tripSchema = v.object({
   updatedAt: timestampSchema,
 });
 
-export const favoriteSchema = v.object({ scenarioId: idSchema, addedAt: timestampSchema });
+const favoriteSchema = v.object({ scenarioId: idSchema, addedAt: timestampSchema });
 
-export const checklistItemSchema = v.object({
+const checklistItemSchema = v.object({
   id: idSchema,
   tripId: idSchema,
   list: v.picklist(CHECKLIST_KINDS),
@@ -102,7 +102,7 @@ export const checklistItemSchema = v.object({
   updatedAt: timestampSchema,
 });
 
-export const budgetCategorySchema = v.object({
+const budgetCategorySchema = v.object({
   id: idSchema,
   tripId: idSchema,
   /** The key of a suggested category. Null for a category that the user added. */
@@ -130,7 +130,7 @@ export const journalEntrySchema = v.object({
   updatedAt: timestampSchema,
 });
 
-export const quizResultSchema: v.GenericSchema<QuizResult> = v.object({
+const quizResultSchema: v.GenericSchema<QuizResult> = v.object({
   id: idSchema,
   takenAt: timestampSchema,
   scores: v.object(

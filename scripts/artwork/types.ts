@@ -33,7 +33,7 @@ export const BUILT_COMPOSITIONS = [
 ] as const;
 
 /** Compositions that show no regional building, so one image serves every country. */
-export const NATURAL_COMPOSITIONS = [
+const NATURAL_COMPOSITIONS = [
   'mountainLake',
   'lowlandLake',
   'karst',

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useSaveScenario } from '../../hooks/trips/useSaveScenario';
 import type { Scenario } from '../../types/catalog';
 import type { VariantKind } from '../../types/plan';
 import { Button } from '../common/Button';
+import { SaveToBoardButton } from '../scenario/SaveToBoardButton';
 
 interface ProposalFooterProps {
   scenario: Scenario;
@@ -14,7 +14,6 @@ interface ProposalFooterProps {
 /** Replaces or saves the one scenario that a screen proposes. */
 export function ProposalFooter({ scenario, variantKind, hasAnother, onAnother }: ProposalFooterProps) {
   const { t } = useTranslation();
-  const { isSaved, saveOrOpenTrip } = useSaveScenario(scenario, variantKind);
   return (
     <>
       <Button
@@ -23,15 +22,9 @@ export function ProposalFooter({ scenario, variantKind, hasAnother, onAnother }:
         label={t('discovery.another')}
         isDisabled={!hasAnother}
         onPress={onAnother}
-        style={{ flex: 4 }}
+        style={{ flex: 2 }}
       />
-      <Button
-        variant={isSaved ? 'success' : 'primary'}
-        icon={isSaved ? 'checkmark-circle' : 'bookmark'}
-        label={isSaved ? t('scenario.openTrip') : t('scenario.saveToBoard')}
-        onPress={saveOrOpenTrip}
-        style={{ flex: 6 }}
-      />
+      <SaveToBoardButton scenario={scenario} variantKind={variantKind} />
     </>
   );
 }

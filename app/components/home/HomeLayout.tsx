@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SceneId } from '../../constants/artwork';
 import { getScrimColor } from '../../constants/colors';
-import { CONTENT_COLUMN, SPACING } from '../../constants/layout';
+import { CONTENT_COLUMN, HEADER_HEIGHT, SPACING } from '../../constants/layout';
 import { ScenicBackground } from '../common/screen/ScenicBackground';
 
 interface HomeLayoutProps extends PropsWithChildren {
@@ -15,7 +15,6 @@ interface HomeLayoutProps extends PropsWithChildren {
 }
 
 const SUBJECT_BOTTOM_FRACTION = 0.43;
-const HEADER_HEIGHT = 70;
 const MIN_PICTURE_HEIGHT = 150;
 const SCRIM_FADE_HEIGHT = 70;
 

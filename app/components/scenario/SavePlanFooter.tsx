@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useSaveScenario } from '../../hooks/trips/useSaveScenario';
 import type { Scenario } from '../../types/catalog';
 import type { Plan } from '../../types/plan';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Column } from '../common/Stack';
+import { SaveToBoardButton } from './SaveToBoardButton';
 
 interface SavePlanFooterProps {
   scenario: Scenario;
@@ -15,8 +14,6 @@ interface SavePlanFooterProps {
 
 export function SavePlanFooter({ scenario, plan, onReturnToTrip }: SavePlanFooterProps) {
   const { t } = useTranslation();
-  const { isSaved, saveOrOpenTrip } = useSaveScenario(scenario, plan.variantKind);
-  const hasTrip = isSaved || onReturnToTrip !== undefined;
   const dayCountText = t('catalog.dayCount', { count: plan.dayTitleIds.length });
   const stepCountText = t('catalog.stepCount', { count: plan.steps.length });
   const isNamedByLength = ['oneDay', 'threeDay', 'sevenDay'].includes(plan.variantKind);
@@ -28,13 +25,7 @@ export function SavePlanFooter({ scenario, plan, onReturnToTrip }: SavePlanFoote
           {isNamedByLength ? stepCountText : `${dayCountText} · ${stepCountText}`}
         </AppText>
       </Column>
-      <Button
-        variant={hasTrip ? 'success' : 'primary'}
-        icon={hasTrip ? 'checkmark-circle' : 'bookmark'}
-        label={hasTrip ? t('scenario.openTrip') : t('scenario.saveToBoard')}
-        onPress={onReturnToTrip ?? saveOrOpenTrip}
-        style={{ flex: 3 }}
-      />
+      <SaveToBoardButton scenario={scenario} variantKind={plan.variantKind} onReturnToTrip={onReturnToTrip} />
     </>
   );
 }

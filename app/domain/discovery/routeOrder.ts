@@ -13,7 +13,7 @@ export function getLegDistancesKm(stops: readonly Coordinate[]): number[] {
   return stops.map((stop, index) => getDistanceKm(stops[index - 1] ?? stop, stop));
 }
 
-export function getRouteLengthKm(stops: readonly Coordinate[]): number {
+function getRouteLengthKm(stops: readonly Coordinate[]): number {
   return getLegDistancesKm(stops).reduce((sum, distanceKm) => sum + distanceKm, 0);
 }
 

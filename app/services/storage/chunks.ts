@@ -1,7 +1,7 @@
 import { sliceAtCodePoint } from '../../domain/text';
 
 /** In UTF-16 code units. Android cannot read back a value of more than about 2 MB. */
-export const MAX_CHUNK_LENGTH = 200_000;
+const MAX_CHUNK_LENGTH = 200_000;
 
 export function splitIntoChunks(text: string, maxChunkLength = MAX_CHUNK_LENGTH): string[] {
   const chunks: string[] = [];

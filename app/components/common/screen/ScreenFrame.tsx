@@ -9,13 +9,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SceneId } from '../../../constants/artwork';
-import { CONTENT_COLUMN, RADII, SPACING } from '../../../constants/layout';
+import { CONTENT_COLUMN, HEADER_HEIGHT, RADII, SPACING } from '../../../constants/layout';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { Row } from '../Stack';
 import { GlassSheet } from './GlassSheet';
 import { HeroScrim } from './HeroScrim';
 import { ScenicBackground } from './ScenicBackground';
-import { HEADER_HEIGHT, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
   sceneId: SceneId;

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_COLUMN, MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/layout';
+import {
+  CONTENT_COLUMN,
+  HEADER_HEIGHT,
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from '../../../constants/layout';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
@@ -19,8 +25,6 @@ export interface ScreenHeaderProps {
   /** Defaults to leaving the screen. */
   onBack?: () => void;
 }
-
-export const HEADER_HEIGHT = 70;
 
 export function ScreenHeader({
   title,
