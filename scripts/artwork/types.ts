@@ -33,31 +33,30 @@ export const BUILT_COMPOSITIONS = [
 ] as const;
 
 /** Compositions that show no regional building, so one image serves every country. */
-const NATURAL_COMPOSITIONS = [
-  'mountainLake',
-  'lowlandLake',
-  'karst',
-  'cabin',
-  'forestTrail',
-  'bamboo',
-  'waterfall',
-  'peaks',
-  'highlands',
-  'volcano',
-  'crags',
-  'rapids',
-  'canyon',
-  'dunes',
-  'savanna',
-  'cliffs',
-  'beach',
-  'painter',
-  'meadow',
-  'fairground',
-  'railway',
-] as const;
+type NaturalComposition =
+  | 'mountainLake'
+  | 'lowlandLake'
+  | 'karst'
+  | 'cabin'
+  | 'forestTrail'
+  | 'bamboo'
+  | 'waterfall'
+  | 'peaks'
+  | 'highlands'
+  | 'volcano'
+  | 'crags'
+  | 'rapids'
+  | 'canyon'
+  | 'dunes'
+  | 'savanna'
+  | 'cliffs'
+  | 'beach'
+  | 'painter'
+  | 'meadow'
+  | 'fairground'
+  | 'railway';
 
-export type Composition = (typeof BUILT_COMPOSITIONS)[number] | (typeof NATURAL_COMPOSITIONS)[number];
+export type Composition = (typeof BUILT_COMPOSITIONS)[number] | NaturalComposition;
 
 /** The attributes that a picture must share with its destination. */
 export interface Setting {
